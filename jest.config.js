@@ -1,0 +1,23 @@
+// Dates without an explicit offset must not depend on the zone of the machine.
+process.env.TZ = 'Asia/Singapore';
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/test'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/libraryMocks.ts',
+    ],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The first render in a file transforms React Native, which is slow without a cache.
+  testTimeout: 60_000,
+};
