@@ -1,0 +1,92 @@
+import type { ExpoConfig } from 'expo/config';
+
+import baseConfig from './expo.base.json';
+
+const APPLICATION_ID = 'app.dulang.mobile';
+const CAMERA_PERMISSION = 'Dulang uses the camera to scan barcodes and to take the photos you add.';
+
+function readRequiredVariable(name: string): string {
+  const value = process.env[name];
+  if (!value) throw new Error(`${name} is not set. A release build needs it; see docs/release.md.`);
+  return value;
+}
+
+function readApiUrl(): string {
+  const apiUrl = readRequiredVariable('API_URL');
+  if (!apiUrl.startsWith('https://')) {
+    throw new Error(`API_URL must start with https://, but is "${apiUrl}".`);
+  }
+  return apiUrl;
+}
+
+/** The release configuration. `npm run dev` uses dev/app.config.js. */
+export default function createConfig(): ExpoConfig {
+  return {
+    ...(baseConfig as ExpoConfig),
+    platforms: ['ios', 'android'],
+    icon: './assets/icon.png',
+    extra: { apiUrl: readApiUrl() },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+    },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        backgroundColor: baseConfig.backgroundColor,
+      },
+      // The caches hold orders and queued photos, which must not reach a cloud backup.
+      allowBackup: false,
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.RECORD_AUDIO',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
+    },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/splash-icon.png',
+          imageWidth: 180,
+          backgroundColor: baseConfig.backgroundColor,
+        },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-camera',
+        {
+          cameraPermission: CAMERA_PERMISSION,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: 'Dulang uses the photos that you choose, such as a product label.',
+          cameraPermission: CAMERA_PERMISSION,
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: 'Dulang uses your location to show the nearest restaurants.',
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      [
+        'react-native-maps',
+        // Without a key, an Android release crashes when it shows a map.
+        { androidGoogleMapsApiKey: readRequiredVariable('ANDROID_GOOGLE_MAPS_API_KEY') },
+      ],
+    ],
+  };
+}
