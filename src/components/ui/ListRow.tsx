@@ -1,0 +1,130 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING, type TextVariant } from '@/theme';
+
+import type { ForegroundTone } from './foregroundColor';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  /** A string, or nested Text elements for mixed styles. */
+  title: ReactNode;
+  /** Sets the title and the value in semibold. */
+  strong?: boolean;
+  subtitle?: string;
+  value?: string;
+  icon?: IconName;
+  iconTone?: ForegroundTone;
+  /** Static content before the text, such as a Thumbnail or a quantity. */
+  leading?: ReactNode;
+  /** Content at the end. It is outside the pressable area, so it may be a control. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a row that navigates. */
+  chevron?: boolean;
+  destructive?: boolean;
+  /** When given, the row is a radio button with a check mark. */
+  selected?: boolean;
+  /** When given, the row is a disclosure button with an up or down chevron. */
+  expanded?: boolean;
+  disabled?: boolean;
+  'aria-label'?: string;
+  /** Static content under the subtitle, such as badges. */
+  children?: ReactNode;
+}
+
+/** One row of a ListGroup. */
+export function ListRow({
+  title,
+  strong = false,
+  subtitle,
+  value,
+  icon,
+  iconTone,
+  leading,
+  trailing,
+  onPress,
+  destructive = false,
+  selected,
+  expanded,
+  chevron = Boolean(onPress) && !destructive && !trailing && selected === undefined,
+  disabled,
+  'aria-label': accessibleName,
+  children,
+}: ListRowProps): ReactElement {
+  const tone = destructive ? 'danger' : 'default';
+  const variant: TextVariant = strong || selected ? 'bodyStrong' : 'body';
+  const content = (
+    <>
+      {icon && <Icon name={icon} tone={iconTone ?? tone} />}
+      {leading}
+      <View style={styles.text}>
+        <Text variant={variant} tone={tone}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {value !== undefined && (
+        <Text
+          variant={variant}
+          tone={onPress ? 'secondary' : 'default'}
+          align="right"
+          style={styles.value}
+        >
+          {value}
+        </Text>
+      )}
+      {selected && <Icon name="checkmark" size={22} />}
+      {chevron && <Icon name={getChevronIcon(expanded)} size={18} />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          role={selected === undefined ? 'button' : 'radio'}
+          aria-label={accessibleName}
+          aria-checked={selected}
+          aria-expanded={expanded}
+          disabled={disabled}
+          onPress={() => onPress()}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+function getChevronIcon(expanded: boolean | undefined): IconName {
+  if (expanded === undefined) return 'chevron-forward';
+  return expanded ? 'chevron-up' : 'chevron-down';
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 48,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1, gap: 1 },
+  value: { maxWidth: '62%' },
+  trailing: { maxWidth: '55%', marginLeft: -SPACING.sm, paddingRight: SPACING.lg },
+});

@@ -1,0 +1,54 @@
+import { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS } from '@/theme';
+
+type SheetBackdropProps = BottomSheetBackdropProps &
+  Pick<ComponentProps<typeof BottomSheetBackdrop>, 'pressBehavior'>;
+
+/** Confines VoiceOver to the sheet. */
+export function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
+/** Dims the screen and closes the sheet when pressed. */
+export function SheetBackdrop({ style, ...backdropProps }: SheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      style={[style, styles.backdrop]}
+    />
+  );
+}
+
+/** Dims the screen and ignores presses. */
+export function StaticSheetBackdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
+  return <SheetBackdrop {...backdropProps} pressBehavior="none" />;
+}
+
+/** An invisible drag area over the title, so that dragging never competes with scrolling. */
+export function SheetHandle(): ReactElement {
+  return (
+    <View style={styles.handle}>
+      <View collapsable={false} style={styles.dragArea} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
+  backdrop: { backgroundColor: COLORS.overlay },
+  handle: { height: 1 },
+  dragArea: { position: 'absolute', top: 0, left: 0, right: 72, height: 56 },
+});
