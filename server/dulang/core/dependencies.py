@@ -1,0 +1,43 @@
+"""FastAPI dependencies that every feature uses.
+
+They are coroutines because FastAPI runs a plain function in a worker thread.
+"""
+
+from collections.abc import AsyncIterator
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dulang.core.context import AppContext
+from dulang.core.database import open_transaction
+
+
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+Context = Annotated[AppContext, Depends(get_context)]
+
+
+async def get_database_session(context: Context) -> AsyncIterator[AsyncSession]:
+    async with open_transaction(context.engine) as session:
+        yield session
+
+
+async def get_current_time(context: Context) -> datetime:
+    return context.clock.get_time()
+
+
+async def get_client_address(request: Request) -> str:
+    """Return the peer address. uvicorn reads X-Forwarded-For only from trusted proxies."""
+    return request.client.host if request.client else "unknown"
+
+
+# With scope="function" the commit precedes the response, so a failed commit is never a 200.
+DatabaseSession = Annotated[AsyncSession, Depends(get_database_session, scope="function")]
+CurrentTime = Annotated[datetime, Depends(get_current_time)]
+ClientAddress = Annotated[str, Depends(get_client_address)]
