@@ -1,0 +1,3 @@
+from fastapi import APIRouter
+
+signed_in_router = APIRouter(tags=["contributions"])

@@ -1,0 +1,17 @@
+"""Every background job. A job that creates work for another comes before it."""
+
+from dulang.accounts import jobs as accounts
+from dulang.contributions import jobs as contributions
+from dulang.core import jobs as core
+from dulang.orders import jobs as orders
+from dulang.payments import jobs as payments
+from dulang.registrations import jobs as registrations
+
+JOBS = [
+    *orders.JOBS,
+    *registrations.JOBS,
+    *payments.JOBS,
+    *contributions.JOBS,
+    *accounts.JOBS,
+    *core.JOBS,
+]

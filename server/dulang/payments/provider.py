@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class PaymentProvider(Protocol):
+    """Creates payment intents, verifies webhooks and sends refunds."""

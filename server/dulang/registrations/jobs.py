@@ -1,0 +1,3 @@
+from dulang.core.scheduler import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,3 @@
+from fastapi import APIRouter
+
+public_router = APIRouter(tags=["restaurants"])
