@@ -1,10 +1,29 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
+import type { CameraAdapter } from '@/adapters/camera/camera';
+import type { ExternalApps } from '@/adapters/externalApps/externalApps';
+import type { HapticsAdapter } from '@/adapters/haptics/haptics';
+import type { LocationAdapter } from '@/adapters/location/location';
+import type { MapViewProps } from '@/adapters/map/map';
+import type { PhotoPicker, PhotoStorage } from '@/adapters/photos/photos';
 import type { SecureStorage } from '@/adapters/secureStorage/secureStorage';
 
 /** The device capabilities that an entry point hands to the app. */
 export interface Adapters {
+  camera: CameraAdapter;
+  externalApps: ExternalApps;
+  haptics: HapticsAdapter;
+  location: LocationAdapter;
+  photoPicker: PhotoPicker;
+  photoStorage: PhotoStorage;
   secureStorage: SecureStorage;
+  MapView: ComponentType<MapViewProps>;
 }
 
 interface AdaptersProviderProps {

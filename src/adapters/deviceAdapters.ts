@@ -1,6 +1,20 @@
 import type { Adapters } from '@/adapters/adapters';
+import { deviceCamera } from '@/adapters/camera/deviceCamera';
+import { deviceExternalApps } from '@/adapters/externalApps/deviceExternalApps';
+import { deviceHaptics } from '@/adapters/haptics/deviceHaptics';
+import { deviceLocation } from '@/adapters/location/deviceLocation';
+import { DeviceMapView } from '@/adapters/map/DeviceMapView';
+import { createPhotoPicker } from '@/adapters/photos/createPhotoPicker';
+import { devicePhotoStorage } from '@/adapters/photos/devicePhotoStorage';
 import { deviceSecureStorage } from '@/adapters/secureStorage/deviceSecureStorage';
 
 export const deviceAdapters: Adapters = {
+  camera: deviceCamera,
+  externalApps: deviceExternalApps,
+  haptics: deviceHaptics,
+  location: deviceLocation,
+  photoPicker: createPhotoPicker(devicePhotoStorage),
+  photoStorage: devicePhotoStorage,
   secureStorage: deviceSecureStorage,
+  MapView: DeviceMapView,
 };

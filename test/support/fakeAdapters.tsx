@@ -1,3 +1,12 @@
+import { useImperativeHandle } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { BarcodeViewProps } from '@/adapters/camera/camera';
+import type { Destination, SharedFile } from '@/adapters/externalApps/externalApps';
+import type { PositionResult } from '@/adapters/location/location';
+import type { MapRegion, MapViewProps } from '@/adapters/map/map';
+import type { PermissionState } from '@/adapters/permission/permission';
+
 function createFakeSecureStorage() {
   const values = new Map<string, string>();
   return {
@@ -7,9 +16,93 @@ function createFakeSecureStorage() {
   };
 }
 
+/** Starts undetermined. A request grants it, unless `setPermission` has denied or blocked it. */
+function createFakePermission() {
+  let state: PermissionState = 'undetermined';
+  return {
+    setPermission: (nextState: PermissionState) => void (state = nextState),
+    getPermission: jest.fn(async () => state),
+    requestPermission: jest.fn(async () => (state = state === 'undetermined' ? 'granted' : state)),
+  };
+}
+
+function createFakePhotoStorage() {
+  const sourceUris = new Map<string, string>();
+  return {
+    savePhoto: jest.fn(async (uri: string, path: string) => void sourceUris.set(path, uri)),
+    hasPhoto: jest.fn(async (path: string) => sourceUris.has(path)),
+    deletePhoto: jest.fn(async (path: string) => void sourceUris.delete(path)),
+    getPhotoUri: jest.fn(async (path: string) => sourceUris.get(path) ?? null),
+    createUploadPart: jest.fn(async (uri: string) => new Blob([uri], { type: 'image/jpeg' })),
+  };
+}
+
+/** Scan with `fireEvent(screen.getByLabelText('Camera preview'), 'scan', barcode)`. */
+function FakeBarcodeView(props: BarcodeViewProps) {
+  return <View accessibilityLabel="Camera preview" {...props} />;
+}
+
+/**
+ * Markers are buttons. Other events are fired by name: `regionSettle` and `press` on the map's
+ * label, and `dragEnd` on a marker.
+ */
+function createFakeMapView() {
+  const moveToRegion = jest.fn((_region: MapRegion) => {});
+
+  function FakeMapView({ ref, markers, onMarkerPress, ...props }: MapViewProps) {
+    useImperativeHandle(ref, () => ({ moveToRegion }));
+    return (
+      <View {...props}>
+        {markers.map(({ id, label, content, isSelected, ...markerProps }) => (
+          <Pressable
+            key={id}
+            role="button"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={() => onMarkerPress?.(id)}
+            {...markerProps}
+          >
+            {content}
+          </Pressable>
+        ))}
+      </View>
+    );
+  }
+
+  return Object.assign(FakeMapView, { moveToRegion });
+}
+
 /** In-memory adapters whose functions are Jest mocks. */
 export function createFakeAdapters() {
-  return { secureStorage: createFakeSecureStorage() };
+  let photoCount = 0;
+  const createPhotoUris = async () => [`file:///cache/photo-${(photoCount += 1)}.jpg`];
+
+  return {
+    camera: { ...createFakePermission(), BarcodeView: FakeBarcodeView },
+    externalApps: {
+      openDirections: jest.fn(async (_destination: Destination) => true),
+      openDialer: jest.fn(async (_phoneNumber: string) => true),
+      openSettings: jest.fn(async () => true),
+      shareText: jest.fn(async (_message: string) => true),
+      shareFile: jest.fn(async (_file: SharedFile) => true),
+    },
+    haptics: { playSuccess: jest.fn(), playError: jest.fn(), playAlert: jest.fn() },
+    location: {
+      ...createFakePermission(),
+      getPosition: jest.fn(async (): Promise<PositionResult> => ({
+        status: 'found',
+        coordinate: { lat: 1.3021, lng: 103.859 },
+      })),
+    },
+    photoPicker: {
+      takePhoto: jest.fn(createPhotoUris),
+      pickPhotos: jest.fn((_limit: number) => createPhotoUris()),
+      recoverPhotos: jest.fn(async (): Promise<string[]> => []),
+    },
+    photoStorage: createFakePhotoStorage(),
+    secureStorage: createFakeSecureStorage(),
+    MapView: createFakeMapView(),
+  };
 }
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;

@@ -1,0 +1,18 @@
+import { useIsFocused } from 'expo-router';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+export function useIsCameraActive(): boolean {
+  const isFocused = useIsFocused();
+  // iOS reports `inactive` under Control Centre, where the preview is still visible.
+  const isInForeground = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background'
+  );
+  return isFocused && isInForeground;
+}

@@ -1,0 +1,6 @@
+export interface HapticsAdapter {
+  playSuccess(): void;
+  playError(): void;
+  /** A vibration that is long enough to notice on a counter. */
+  playAlert(): void;
+}
