@@ -2,12 +2,13 @@ import uuid
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, Text
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy import CheckConstraint, Computed, Text
+from sqlalchemy.dialects.postgresql import ARRAY, INT4MULTIRANGE, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dulang.core.countries import Country
 from dulang.core.database import Base
+from dulang.restaurants.hours import WeeklyHours
 
 
 class HalalType(StrEnum):
@@ -16,10 +17,14 @@ class HalalType(StrEnum):
 
 
 class Restaurant(Base):
+    """Written only through dulang.restaurants.storage, which computes the derived columns."""
+
     __tablename__ = "restaurants"
     __table_args__ = (
         CheckConstraint("halal_type <> 'certified' OR certifier IS NOT NULL", name="has_certifier"),
     )
+    # Returns the generated columns from each INSERT and UPDATE, so reading them needs no query.
+    __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012
 
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
     name: Mapped[str]
@@ -32,8 +37,8 @@ class Restaurant(Base):
     timezone: Mapped[str]
     phone: Mapped[str | None]
     cuisines: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
-    # {"mon": [["11:00", "14:30"], ...], ..., "sun": []}; NULL when the hours are unknown.
-    hours: Mapped[dict[str, list[list[str]]] | None] = mapped_column(JSONB(none_as_null=True))
+    # NULL when the hours are unknown.
+    hours: Mapped[WeeklyHours | None] = mapped_column(JSONB(none_as_null=True))
     photo_id: Mapped[uuid.UUID | None]
 
     halal_type: Mapped[HalalType]
@@ -55,3 +60,17 @@ class Restaurant(Base):
     is_archived: Mapped[bool] = mapped_column(default=False)
     version: Mapped[int] = mapped_column(default=1)
     updated_at: Mapped[datetime]
+
+    # Derived columns.
+    cert_expires_at: Mapped[datetime | None]
+    sort_name: Mapped[str] = mapped_column(Text(collation="C"))
+    name_terms: Mapped[str] = mapped_column(TSVECTOR, deferred=True, deferred_raiseload=True)
+    search_terms: Mapped[str] = mapped_column(TSVECTOR, deferred=True, deferred_raiseload=True)
+    open_minutes: Mapped[str] = mapped_column(
+        INT4MULTIRANGE, deferred=True, deferred_raiseload=True
+    )
+    accepts_pre_orders: Mapped[bool] = mapped_column(
+        Computed(
+            "country = 'SG' AND is_partner AND accepting_orders AND NOT is_archived", persisted=True
+        )
+    )

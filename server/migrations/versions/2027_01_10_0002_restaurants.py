@@ -40,6 +40,20 @@ def upgrade() -> None:
         sa.Column("is_archived", sa.Boolean(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cert_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sort_name", sa.Text(collation="C"), nullable=False),
+        sa.Column("name_terms", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("search_terms", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("open_minutes", postgresql.INT4MULTIRANGE(), nullable=False),
+        sa.Column(
+            "accepts_pre_orders",
+            sa.Boolean(),
+            sa.Computed(
+                "country = 'SG' AND is_partner AND accepting_orders AND NOT is_archived",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.CheckConstraint(
             "halal_type <> 'certified' OR certifier IS NOT NULL",
             name=op.f("ck_restaurants_has_certifier"),

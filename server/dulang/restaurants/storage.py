@@ -1,0 +1,102 @@
+"""The only way to write restaurants: it keeps the derived columns consistent with the others."""
+
+import uuid
+from collections.abc import Iterable, Mapping, Sequence
+from functools import cache
+from typing import Any
+
+from pydantic_core import to_json
+from sqlalchemy import Insert, Text, bindparam, cast, func, literal, literal_column, select
+from sqlalchemy.dialects.postgresql import JSON, insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dulang.restaurants.certificates import get_expiry_instant
+from dulang.restaurants.hours import iterate_open_minutes
+from dulang.restaurants.models import Restaurant
+from dulang.restaurants.text import get_exact_name_term, get_index_terms, split_words
+
+BATCH_SIZE = 2000
+# Keeps an index entry below PostgreSQL's limit of 2,704 bytes.
+MAX_SORT_NAME_LENGTH = 100
+DEFAULT_VALUES = {
+    "cuisines": [],
+    "is_partner": False,
+    "accepting_orders": False,
+    "is_edited_in_app": False,
+    "is_archived": False,
+    "version": 1,
+}
+SOURCE_COLUMN_NAMES = (
+    "name",
+    "local_name",
+    "city",
+    "address",
+    "cuisines",
+    "hours",
+    "timezone",
+    "cert_expiry",
+)
+# These derived values are in PostgreSQL's text format.
+LITERAL_COLUMN_NAMES = ("name_terms", "search_terms", "open_minutes")
+
+
+async def upsert_restaurants(session: AsyncSession, *, rows: Sequence[Mapping[str, Any]]) -> None:
+    """Insert `rows`, or replace the stored restaurants that have the same `id`.
+
+    A row maps Restaurant attribute names to values and is the whole restaurant: an omitted
+    attribute becomes its default or NULL, and an omitted `id` is generated. Ids must be distinct.
+    """
+    for start in range(0, len(rows), BATCH_SIZE):
+        batch = [
+            {"id": uuid.uuid4(), **DEFAULT_VALUES, **row, **_compute_derived_values(row)}
+            for row in rows[start : start + BATCH_SIZE]
+        ]
+        await session.execute(_build_upsert_statement(), {"rows": to_json(batch).decode()})
+
+
+async def save_restaurant(session: AsyncSession, *, restaurant: Restaurant) -> None:
+    """Flush a new or edited `restaurant`. The caller sets `version` and `updated_at`."""
+    row = {name: getattr(restaurant, name) for name in SOURCE_COLUMN_NAMES}
+    for name, value in _compute_derived_values(row).items():
+        if name in LITERAL_COLUMN_NAMES:
+            value = cast(literal(value, Text), Restaurant.__table__.c[name].type)
+        setattr(restaurant, name, value)
+    session.add(restaurant)
+    await session.flush()
+
+
+def _compute_derived_values(row: Mapping[str, Any]) -> dict[str, Any]:
+    name_words = split_words(row["name"])
+    local_name_words = split_words(row.get("local_name") or "")
+    other_fields = [row.get("city"), row.get("address"), *(row.get("cuisines") or [])]
+    other_words = split_words(" ".join(filter(None, other_fields)))
+
+    name_terms = get_index_terms(name_words + local_name_words)
+    exact_terms = {get_exact_name_term(words) for words in (name_words, local_name_words) if words}
+    open_ranges = (f"[{start},{end})" for start, end in iterate_open_minutes(row.get("hours")))
+    return {
+        "cert_expires_at": get_expiry_instant(row.get("cert_expiry"), row["timezone"]),
+        "sort_name": " ".join(name_words)[:MAX_SORT_NAME_LENGTH],
+        "name_terms": _format_tsvector(name_terms | exact_terms),
+        "search_terms": _format_tsvector(name_terms | get_index_terms(other_words)),
+        "open_minutes": "{" + ",".join(open_ranges) + "}",
+    }
+
+
+def _format_tsvector(terms: Iterable[str]) -> str:
+    # Terms contain no quote, colon, backslash or space, so they need no escaping.
+    return " ".join(terms)
+
+
+@cache
+def _build_upsert_statement() -> Insert:
+    table = Restaurant.metadata.tables[Restaurant.__tablename__]
+    names = [column.name for column in table.columns if column.computed is None]
+    rows = func.json_populate_recordset(
+        literal_column(f"NULL::{table.name}"), cast(bindparam("rows", type_=Text), JSON)
+    ).table_valued(*names)
+    statement = insert(table).from_select(names, select(rows))
+    return statement.on_conflict_do_update(
+        index_elements=[table.c.id],
+        set_={name: statement.excluded[name] for name in names if name != "id"},
+    )
