@@ -18,6 +18,7 @@ from dulang.core.media import MediaStorage
 from dulang.jobs import JOBS
 from tests.accounts.builders import create_headers, create_user
 from tests.fakes import FixedClock, RecordingMailer
+from tests.payments.fakes import RecordingPaymentProvider
 
 
 @pytest.fixture(scope="session")
@@ -53,7 +54,7 @@ def media_directory(tmp_path):
 
 @pytest.fixture
 def payment_provider():
-    return None
+    return RecordingPaymentProvider()
 
 
 @pytest.fixture
