@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 // Dates without an explicit offset must not depend on the zone of the machine.
 process.env.TZ = 'Asia/Singapore';
 
@@ -11,7 +13,12 @@ function createProject(platform) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/support/libraryMocks.ts',
     ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/resetState.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    // The preset's asset transformer must also see OpenMoji's SVG files.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('|expo|', '|expo|openmoji|')
+    ),
     clearMocks: true,
   };
 }

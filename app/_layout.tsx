@@ -1,27 +1,43 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
 
+import { AppProviders } from '@/components/app/AppProviders';
+import { CrashView } from '@/components/app/CrashView';
+import { SessionObserver } from '@/components/app/SessionObserver';
 import { STACK_SCREEN_OPTIONS } from '@/components/app/stackScreenOptions';
+import { useSavedSession } from '@/hooks/useSavedSession';
 import { FONT_SOURCES } from '@/theme';
 
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = {
+  // A screen opened by a deep link can go back to the tabs.
+  anchor: '(tabs)',
+  // A screen that crashes keeps its header, so the user can leave it.
+  screenErrorBoundary: CrashView,
+};
+
+export const ErrorBoundary = CrashView;
 
 export default function RootLayout(): ReactElement | null {
-  const [areFontsLoaded] = useFonts(FONT_SOURCES);
-  if (!areFontsLoaded) return null;
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const isSessionRestored = useSavedSession();
+  // If a font fails to load, the system font replaces it.
+  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <BottomSheetModalProvider>
-          <Stack screenOptions={STACK_SCREEN_OPTIONS}>
-            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-          </Stack>
-        </BottomSheetModalProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <AppProviders>
+      <StatusBar style="dark" />
+      <SessionObserver />
+      <Stack screenOptions={STACK_SCREEN_OPTIONS}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Home' }} />
+      </Stack>
+    </AppProviders>
   );
 }

@@ -9,7 +9,7 @@ const POLL_INTERVAL_MS = 1000;
  */
 export function subscribeToBrowserConnectivity(listener: ConnectivityListener): () => void {
   const timer = setInterval(() => {
-    fetch(resolveApiUrl('/health')).then(
+    fetch(resolveApiUrl('/health'), { method: 'HEAD' }).then(
       (response) => listener(response.ok),
       () => listener(false)
     );

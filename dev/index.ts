@@ -9,23 +9,24 @@ import { subscribeToBrowserConnectivity } from './browserConnectivity';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Each platform crashes when it evaluates the other's adapters. */
 
-function getApiUrl(hostname: string): string {
-  return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
-}
+const API_PORT = process.env.EXPO_PUBLIC_API_PORT;
 
 function createBrowserDependencies(): AppDependencies {
+  // Playwright sets this, because Metro's cache keeps the port of an earlier export.
+  const apiPort = localStorage.getItem('dulang.apiPort') ?? API_PORT;
   return {
     adapters: require('./adapters/browserAdapters').browserAdapters,
-    apiUrl: getApiUrl(window.location.hostname),
+    apiUrl: `http://${window.location.hostname}:${apiPort}`,
     subscribeToConnectivity: subscribeToBrowserConnectivity,
   };
 }
 
 function createPhoneDependencies(): AppDependencies {
+  // The API runs on the computer that serves the bundle.
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
   return {
     adapters: require('@/adapters/deviceAdapters').deviceAdapters,
-    // The API runs on the computer that serves the bundle.
-    apiUrl: getApiUrl(new URL(`http://${Constants.expoConfig?.hostUri}`).hostname),
+    apiUrl: `http://${hostname}:${API_PORT}`,
     subscribeToConnectivity,
   };
 }

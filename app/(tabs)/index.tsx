@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+
+import { Screen, Text } from '@/components/ui';
 
 export default function HomeScreen(): ReactElement {
-  return <Text>Dulang</Text>;
+  return (
+    <Screen>
+      <Text variant="title">Dulang</Text>
+    </Screen>
+  );
 }

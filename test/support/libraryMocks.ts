@@ -1,8 +1,9 @@
 // Native libraries, replaced by the mocks that they ship.
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
-  // Absent from the library's mock.
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// expo-router's testing library installs this mock again, so the missing hook is added to it.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
 jest.mock('react-native-keyboard-controller', () =>
@@ -30,3 +31,18 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// The real zustand, with each store recorded so that it can be reset between tests.
+jest.mock('zustand', () => {
+  const zustand = jest.requireActual('zustand');
+  const createRecordedStore = (initializer: unknown) => {
+    const store = zustand.create(initializer);
+    require('./storeRegistry').stores.add(store);
+    return store;
+  };
+  return {
+    ...zustand,
+    create: (initializer?: unknown) =>
+      initializer ? createRecordedStore(initializer) : createRecordedStore,
+  };
+});

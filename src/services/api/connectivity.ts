@@ -9,7 +9,6 @@ export function subscribeToConnectivity(listener: ConnectivityListener): () => v
   // The default check and Android's own both ask a Google host, which China blocks.
   NetInfo.configure({
     reachabilityUrl: resolveApiUrl('/health'),
-    reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,
     useNativeReachability: false,
   });

@@ -1,0 +1,53 @@
+import createClient from 'openapi-fetch';
+
+import { resolveApiUrl } from '@/services/api/apiUrl';
+import { createApiError, NetworkError } from '@/services/api/errors';
+import type { paths } from '@/services/api/schema';
+import { useSessionStore } from '@/stores/sessionStore';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+// Five photos of 1.5 MB take two minutes at 500 kbit/s.
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** Resolves the URL per request, because the entry point sets it after this module has loaded. */
+class ApiRequest extends Request {
+  readonly timeoutMs: number;
+
+  constructor(path: RequestInfo | URL, init?: RequestInit) {
+    super(resolveApiUrl(String(path)), init);
+    this.timeoutMs = init?.body instanceof FormData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+  }
+}
+
+async function sendRequest(request: Request): Promise<Response> {
+  const { token } = useSessionStore.getState();
+  if (token) request.headers.set('Authorization', `Bearer ${token}`);
+
+  const timeoutSignal = AbortSignal.timeout((request as ApiRequest).timeoutMs);
+  try {
+    const signal = AbortSignal.any([request.signal, timeoutSignal]);
+    const response = await fetch(request, { signal });
+    if (response.status === 401 && token) useSessionStore.getState().expireSession(token);
+    return response;
+  } catch (cause) {
+    throw new NetworkError({ isTimeout: timeoutSignal.aborted, cause });
+  }
+}
+
+/** The typed client. Pass a query's `signal` in the options, so that it can be cancelled. */
+export const api = createClient<paths>({ Request: ApiRequest, fetch: sendRequest });
+
+/**
+ * Returns the body of a successful call: `unwrapResponse(api.GET('/me', { signal }))`.
+ * Throws ApiError or NetworkError.
+ */
+export async function unwrapResponse<Data>(
+  call: Promise<{ data?: Data; error?: unknown; response: Response }>
+): Promise<Data> {
+  const { data, error, response } = await call.catch((cause: unknown) => {
+    // The connection can also fail while the body is being read.
+    throw cause instanceof NetworkError ? cause : new NetworkError({ isTimeout: false, cause });
+  });
+  if (!response.ok) throw createApiError(response.status, error);
+  return data as Data;
+}

@@ -1,0 +1,51 @@
+import moment, { type Moment } from 'moment';
+
+/** An ISO 8601 timestamp, a Date, or milliseconds since the epoch. */
+type Instant = string | number | Date;
+
+export const SINGAPORE_UTC_OFFSET_MINUTES = 480;
+
+const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const TIME_FORMAT = 'h:mm a';
+const DATE_FORMAT = 'D MMM YYYY';
+
+/** Without `utcOffsetMinutes`, this and the functions below use the device's zone. */
+function toMoment(instant: Instant, utcOffsetMinutes?: number): Moment {
+  const localMoment = moment(instant);
+  return utcOffsetMinutes === undefined ? localMoment : localMoment.utcOffset(utcOffsetMinutes);
+}
+
+/** "12:30 pm" */
+export function formatTime(instant: Instant, utcOffsetMinutes?: number): string {
+  return toMoment(instant, utcOffsetMinutes).format(TIME_FORMAT);
+}
+
+/** "21:30" gives "9:30 pm". */
+export function formatTimeOfDay(timeOfDay: string): string {
+  return moment.utc(timeOfDay, 'HH:mm').format(TIME_FORMAT);
+}
+
+/** "31 Aug 2027". A calendar date such as "2027-08-31" is the same day in every zone. */
+export function formatDate(instant: Instant, utcOffsetMinutes?: number): string {
+  const isCalendarDate = typeof instant === 'string' && CALENDAR_DATE_PATTERN.test(instant);
+  return toMoment(instant, isCalendarDate ? undefined : utcOffsetMinutes).format(DATE_FORMAT);
+}
+
+/** "Today, 12:30 pm", likewise for yesterday and tomorrow, else "31 Aug 2027, 12:30 pm". */
+export function formatDateTime(instant: Instant, utcOffsetMinutes?: number): string {
+  const absoluteFormat = `${DATE_FORMAT}, ${TIME_FORMAT}`;
+  return toMoment(instant, utcOffsetMinutes).calendar(null, {
+    lastDay: `[Yesterday], ${TIME_FORMAT}`,
+    sameDay: `[Today], ${TIME_FORMAT}`,
+    nextDay: `[Tomorrow], ${TIME_FORMAT}`,
+    lastWeek: absoluteFormat,
+    nextWeek: absoluteFormat,
+    sameElse: absoluteFormat,
+  });
+}
+
+/** "5 minutes ago" */
+export function formatElapsedTime(instant: Instant, now: Instant): string {
+  // A device clock that runs behind the server's would otherwise give "in a few seconds".
+  return moment.min(moment(instant), moment(now)).from(now);
+}
