@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { COLORS, OUTLINE, RADII, SPACING, TONES } from '@/theme';
 
+import { IsInButtonRowContext } from './ButtonRow';
 import { getForegroundColor, type ForegroundTone } from './foregroundColor';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -44,6 +45,7 @@ export function Button({
   'aria-label': accessibleName,
   style,
 }: ButtonProps): ReactElement {
+  const isInButtonRow = useContext(IsInButtonRowContext);
   const labelTone = variant === 'primary' || variant === 'destructive' ? 'inverse' : tone;
 
   return (
@@ -56,6 +58,7 @@ export function Button({
         styles.button,
         variant !== 'link' && [styles.outlined, !compact && styles.regular],
         styles[variant],
+        isInButtonRow && styles.column,
         trailingText !== undefined && styles.split,
         loading && styles.loading,
         style,
@@ -90,6 +93,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
+  column: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   regular: { minHeight: 52 },
   primary: { backgroundColor: COLORS.primary },
   secondary: { backgroundColor: COLORS.surface },

@@ -1,4 +1,4 @@
-import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, createContext, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/theme';
@@ -8,6 +8,9 @@ interface ButtonRowProps {
 }
 
 const MIN_COLUMN_WIDTH = 112;
+
+/** True inside a ButtonRow, where a control grows to the height of its tallest sibling. */
+export const IsInButtonRowContext = createContext(false);
 
 /** Lays out buttons, tiles or fields in equal columns, which wrap when the text is enlarged. */
 export function ButtonRow({ children }: ButtonRowProps): ReactElement {
@@ -22,7 +25,7 @@ export function ButtonRow({ children }: ButtonRowProps): ReactElement {
             key={child.key}
             style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}
           >
-            {child}
+            <IsInButtonRowContext value>{child}</IsInButtonRowContext>
           </View>
         ))}
     </View>

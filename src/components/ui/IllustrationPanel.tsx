@@ -14,7 +14,7 @@ interface IllustrationPanelProps {
 
 const PATTERN_SIZE = 36;
 /** Two squares around one centre, the second rotated by 45 degrees. */
-const STAR_PATH = 'M11 11H25V25H11Z M18 8.1L27.9 18L18 27.9L8.1 18Z';
+const STAR_PATH = 'M10 10H26V26H10Z M18 6.7L29.3 18L18 29.3L6.7 18Z';
 
 /** A tinted background that centres its illustrations in a row. Size it with `style`. */
 export function IllustrationPanel({

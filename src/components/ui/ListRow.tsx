@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING, type TextVariant } from '@/theme';
 
@@ -35,6 +35,10 @@ interface ListRowProps {
   children?: ReactNode;
 }
 
+// Window widths, divided by the font scale, below which a part moves under the title.
+const MIN_WIDTH_FOR_VALUE = 260;
+const MIN_WIDTH_FOR_LEADING_AND_TRAILING = 340;
+
 /** One row of a ListGroup. */
 export function ListRow({
   title,
@@ -56,6 +60,20 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const tone = destructive ? 'danger' : 'default';
   const variant: TextVariant = strong || selected ? 'bodyStrong' : 'body';
+  const { width, fontScale } = useWindowDimensions();
+  const isValueStacked = width / fontScale < MIN_WIDTH_FOR_VALUE;
+  const isTrailingStacked =
+    Boolean(leading) && width / fontScale < MIN_WIDTH_FOR_LEADING_AND_TRAILING;
+  const contentStyle = [styles.content, !isTrailingStacked && styles.flexible];
+  const valueText = value !== undefined && (
+    <Text
+      variant={variant}
+      tone={onPress ? 'secondary' : 'default'}
+      style={!isValueStacked && styles.value}
+    >
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} tone={iconTone ?? tone} />}
@@ -69,25 +87,17 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isValueStacked && valueText}
         {children}
       </View>
-      {value !== undefined && (
-        <Text
-          variant={variant}
-          tone={onPress ? 'secondary' : 'default'}
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      )}
+      {!isValueStacked && valueText}
       {selected && <Icon name="checkmark" size={22} />}
       {chevron && <Icon name={getChevronIcon(expanded)} size={18} />}
     </>
   );
 
   return (
-    <View style={styles.row}>
+    <View style={!isTrailingStacked && styles.row}>
       {onPress ? (
         <Touchable
           role={selected === undefined ? 'button' : 'radio'}
@@ -96,14 +106,16 @@ export function ListRow({
           aria-expanded={expanded}
           disabled={disabled}
           onPress={() => onPress()}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing ? (
+        <View style={isTrailingStacked ? styles.stackedTrailing : styles.trailing}>{trailing}</View>
+      ) : null}
     </View>
   );
 }
@@ -115,8 +127,8 @@ function getChevronIcon(expanded: boolean | undefined): IconName {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  flexible: { flex: 1 },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -125,6 +137,12 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1, gap: 1 },
-  value: { maxWidth: '62%' },
+  value: { maxWidth: '62%', textAlign: 'right' },
+  stackedTrailing: {
+    alignItems: 'flex-end',
+    marginTop: -SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
   trailing: { maxWidth: '55%', marginLeft: -SPACING.sm, paddingRight: SPACING.lg },
 });

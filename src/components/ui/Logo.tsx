@@ -2,8 +2,6 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/theme';
-
 import { Text } from './Text';
 
 interface LogoProps {
@@ -13,7 +11,7 @@ interface LogoProps {
 }
 
 /** The tray under its domed cover. */
-export function Logo({ size = 46, wordmark = false }: LogoProps): ReactElement {
+export function Logo({ size = 42, wordmark = false }: LogoProps): ReactElement {
   return (
     <View style={styles.row}>
       <Image
@@ -37,5 +35,5 @@ export function Logo({ size = 46, wordmark = false }: LogoProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { BackHandler, Keyboard } from 'react-native';
 import { createStore } from 'zustand';
 
-import { SheetBackdrop, SheetContainer, SheetHandle, StaticSheetBackdrop } from './SheetChrome';
+import { SheetBackdrop, SheetContainer, StaticSheetBackdrop } from './SheetChrome';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { useIsScreenFocused } from './useIsScreenFocused';
 
@@ -16,6 +16,8 @@ interface PresentedSheetProps extends SheetContentProps {
 }
 
 const ANIMATION_CONFIG = { duration: 220 };
+// Larger than a ScrollView's own threshold, so content that overflows scrolls instead of closing.
+const SWIPE_ACTIVATION_OFFSET = 24;
 
 /**
  * A floating modal sheet, hidden while another screen covers its own. Its children render in a
@@ -65,14 +67,14 @@ function PresentedSheet({ onSwipeDismiss, ...contentProps }: PresentedSheetProps
       stackBehavior="push"
       animationConfigs={ANIMATION_CONFIG}
       enablePanDownToClose={dismissible}
-      enableContentPanningGesture={false}
+      activeOffsetY={SWIPE_ACTIVATION_OFFSET}
       enableOverDrag={false}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
       containerComponent={SheetContainer}
       backgroundComponent={null}
-      handleComponent={SheetHandle}
+      handleComponent={null}
       backdropComponent={dismissible ? SheetBackdrop : StaticSheetBackdrop}
       onDismiss={() => {
         if (!closingStore.getState()) onSwipeDismiss();

@@ -37,18 +37,7 @@ export function StaticSheetBackdrop(backdropProps: BottomSheetBackdropProps): Re
   return <SheetBackdrop {...backdropProps} pressBehavior="none" />;
 }
 
-/** An invisible drag area over the title, so that dragging never competes with scrolling. */
-export function SheetHandle(): ReactElement {
-  return (
-    <View style={styles.handle}>
-      <View collapsable={false} style={styles.dragArea} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: COLORS.overlay },
-  handle: { height: 1 },
-  dragArea: { position: 'absolute', top: 0, left: 0, right: 72, height: 56 },
 });

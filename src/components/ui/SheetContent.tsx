@@ -1,6 +1,6 @@
 import { BottomSheetView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore, type StoreApi } from 'zustand';
@@ -43,6 +43,22 @@ export function SheetContent({
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const bottomOffset = Math.max(keyboardHeight, insets.bottom) + SPACING.md;
   const maxHeight = frameHeight - insets.top - bottomOffset - SPACING.xl;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const bodyRef = useRef<View>(null);
+
+  // iOS does not keep the focused input visible when the keyboard shrinks a ScrollView.
+  function scrollToFocusedInput(event: LayoutChangeEvent): void {
+    if (keyboardHeight === 0 || !bodyRef.current) return;
+    const viewportHeight = event.nativeEvent.layout.height;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      bodyRef.current,
+      (_x, y, _width, height) => {
+        scrollViewRef.current?.scrollTo({
+          y: Math.max(0, y + height + SPACING.xxl - viewportHeight),
+        });
+      }
+    );
+  }
 
   return (
     <BottomSheetView style={{ paddingBottom: bottomOffset }}>
@@ -59,12 +75,15 @@ export function SheetContent({
           </Text>
         )}
         <ScrollView
+          ref={scrollViewRef}
+          onLayout={scrollToFocusedInput}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           style={styles.body}
-          contentContainerStyle={styles.section}
         >
-          {children}
+          <View ref={bodyRef} collapsable={false} style={styles.section}>
+            {children}
+          </View>
         </ScrollView>
         {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
         <IconButton

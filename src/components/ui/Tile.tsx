@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SPACING, type Tint } from '@/theme';
 
+import { IsInButtonRowContext } from './ButtonRow';
 import { Card } from './Card';
 import { Divider } from './Divider';
 import { Illustration } from './Illustration';
@@ -29,6 +30,7 @@ export function Tile({
   onPress,
   style,
 }: TileProps): ReactElement {
+  const isInButtonRow = useContext(IsInButtonRowContext);
   const isFeatured = illustrations.length > 1;
 
   return (
@@ -37,7 +39,7 @@ export function Tile({
       padded={false}
       aria-label={`${title}, ${caption}`}
       onPress={onPress}
-      style={[styles.tile, style]}
+      style={[isInButtonRow && styles.column, style]}
     >
       <IllustrationPanel tint={tint} patterned style={{ height: isFeatured ? 104 : 78 }}>
         {illustrations.map((name) => (
@@ -56,6 +58,6 @@ export function Tile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
+  column: { flexGrow: 1 },
   caption: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 });
