@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Sequence
 from dataclasses import dataclass
+from difflib import SequenceMatcher
 
 from dulang.hints.extraction import extract_ingredient_text, has_ingredient_heading
 from dulang.hints.images import (
@@ -19,6 +20,7 @@ from dulang.ingredients.schemas import FlagSeverity, IngredientCheck
 logger = logging.getLogger(__name__)
 
 _INGREDIENTS_LABEL = "ingredients"
+_MIN_REPEAT_SIMILARITY = 0.8
 
 
 @dataclass
@@ -76,25 +78,32 @@ def _find_duplicate_index(fingerprint: bytes, previous: Sequence[_PhotoAnalysis]
 
 
 def _combine_ocr_statuses(analyses: Sequence[_PhotoAnalysis]) -> OcrStatus:
-    """An error on any photo takes precedence, since the unread photo may be the one that matters."""
+    """An error on any photo takes precedence, since that photo may hold the ingredient list."""
     statuses = {analysis.ocr_status for analysis in analyses}
     precedence = (OcrStatus.UNAVAILABLE, OcrStatus.FAILED, OcrStatus.READ)
     return next((status for status in precedence if status in statuses), OcrStatus.NOTHING_READABLE)
 
 
 def _join_ingredient_texts(analyses: Sequence[_PhotoAnalysis]) -> str:
-    """A list can span several photos. Of duplicate photos, the one that read longest counts."""
-    texts_by_original_index: dict[int, str] = {}
+    """A list can span several photos. A second reading of the same part is left out."""
+    texts: list[str] = []
     for analysis in analyses:
-        hints = analysis.hints
-        if analysis.photo.label == _INGREDIENTS_LABEL or has_ingredient_heading(hints.text):
-            index = (
-                hints.photo_index if hints.duplicate_of_index is None else hints.duplicate_of_index
-            )
-            texts_by_original_index[index] = max(
-                texts_by_original_index.get(index, ""), extract_ingredient_text(hints.text), key=len
-            )
-    return ", ".join(dict.fromkeys(filter(None, texts_by_original_index.values())))
+        label_text = analysis.hints.text
+        if analysis.photo.label == _INGREDIENTS_LABEL or has_ingredient_heading(label_text):
+            text = extract_ingredient_text(label_text)
+            if text and not any(_is_repeated_reading(text, previous) for previous in texts):
+                texts.append(text)
+    return ", ".join(texts)
+
+
+def _is_repeated_reading(text: str, previous_text: str) -> bool:
+    """True if `text` resembles `previous_text` and adds no flag to it."""
+    similarity = SequenceMatcher(a=previous_text, b=text, autojunk=False).ratio()
+    flagged, previously_flagged = (
+        {flag.ingredient for flag in check_ingredients(reading).flags}
+        for reading in (text, previous_text)
+    )
+    return similarity >= _MIN_REPEAT_SIMILARITY and flagged <= previously_flagged
 
 
 def _suggest_status(check: IngredientCheck, analyses: Sequence[_PhotoAnalysis]) -> SuggestedStatus:

@@ -6,9 +6,9 @@ from statistics import StatisticsError, correlation
 from PIL import Image, ImageChops, ImageFilter, ImageStat
 
 _SHARPNESS_LONG_EDGE = 800
-_MIN_SHARPNESS = 0.2
-_FINGERPRINT_EDGE = 64
-_MIN_DUPLICATE_CORRELATION = 0.97
+_MIN_SHARPNESS = 0.15
+_FINGERPRINT_EDGE = 128
+_MIN_DUPLICATE_CORRELATION = 0.9
 
 
 def load_grayscale_image(path: Path) -> Image.Image:
@@ -28,7 +28,7 @@ def is_image_blurred(image: Image.Image) -> bool:
 
 def measure_sharpness(image: Image.Image) -> float:
     """Returns the ratio of fine to coarse detail, which depends on neither contrast nor content."""
-    resized = resize_image(image, _SHARPNESS_LONG_EDGE)
+    resized = resize_image(image, min(_SHARPNESS_LONG_EDGE, max(image.size)))
     fine, coarse = (
         ImageStat.Stat(ImageChops.difference(resized, resized.filter(blur))).rms[0]
         for blur in (ImageFilter.GaussianBlur(1), ImageFilter.GaussianBlur(4))
@@ -37,7 +37,10 @@ def measure_sharpness(image: Image.Image) -> float:
 
 
 def compute_fingerprint(image: Image.Image) -> bytes:
-    return image.resize((_FINGERPRINT_EDGE, _FINGERPRINT_EDGE), Image.Resampling.BOX).tobytes()
+    """Keeps only fine detail, because different sides of one pack share their coarse shape."""
+    thumbnail = image.resize((_FINGERPRINT_EDGE, _FINGERPRINT_EDGE), Image.Resampling.LANCZOS)
+    local_mean = thumbnail.filter(ImageFilter.GaussianBlur(1))
+    return ImageChops.subtract(thumbnail, local_mean, offset=128).tobytes()
 
 
 def is_duplicate_fingerprint(first: bytes, second: bytes) -> bool:

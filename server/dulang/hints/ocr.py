@@ -3,7 +3,6 @@
 import csv
 import os
 import subprocess
-from collections.abc import Iterator
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -12,7 +11,7 @@ from PIL import Image, ImageChops, ImageFilter, ImageOps, ImageStat
 
 from dulang.hints.images import resize_image
 
-OCR_TIMEOUT_SECONDS = 30
+OCR_TIMEOUT_SECONDS = 60
 
 # Tesseract skips a language whose data is not installed.
 _LANGUAGES = "eng+msa+ind+jpn+kor+chi_sim+chi_tra+vie"
@@ -44,29 +43,34 @@ class _OcrResult:
     def confident_ratio(self) -> float:
         return self.confident_character_count / max(self.character_count, 1)
 
+    @property
+    def is_readable(self) -> bool:
+        return (
+            self.confident_character_count >= _MIN_CONFIDENT_CHARACTER_COUNT
+            and self.confident_ratio >= _MIN_CONFIDENT_RATIO
+        )
+
 
 def read_image_text(image: Image.Image) -> str:
     """Returns the most confident reading of a grayscale `image`, or "" if it is only noise."""
-    results = []
-    for variant in _generate_variants(image):
-        results.append(_run_tesseract(variant))
-        if results[-1].confident_ratio >= _SUFFICIENT_CONFIDENT_RATIO:
-            break
-    best = max(results, key=lambda result: result.confident_character_count)
-    is_readable = (
-        best.confident_character_count >= _MIN_CONFIDENT_CHARACTER_COUNT
-        and best.confident_ratio >= _MIN_CONFIDENT_RATIO
-    )
-    return best.text if is_readable else ""
-
-
-def _generate_variants(image: Image.Image) -> Iterator[Image.Image]:
-    """Yields `image` at each size with dark text on a light ground, then with the other polarity."""
     normal = ImageOps.autocontrast(image)
     inverted = ImageOps.invert(normal)
+    # Tesseract needs dark text on a light ground. The less likely polarity is the fallback.
     for variant in (inverted, normal) if _has_light_text(normal) else (normal, inverted):
-        for long_edge in _LONG_EDGES:
-            yield resize_image(variant, long_edge)
+        result = _read_at_best_size(variant)
+        if result.is_readable:
+            return result.text
+    return ""
+
+
+def _read_at_best_size(image: Image.Image) -> _OcrResult:
+    results = []
+    for long_edge in _LONG_EDGES:
+        result = _run_tesseract(resize_image(image, long_edge))
+        if result.is_readable and result.confident_ratio >= _SUFFICIENT_CONFIDENT_RATIO:
+            return result
+        results.append(result)
+    return max(results, key=lambda result: (result.is_readable, result.confident_character_count))
 
 
 def _has_light_text(image: Image.Image) -> bool:

@@ -6,7 +6,7 @@ from typing import NamedTuple
 from dulang.ingredients.matching import TermMatch, find_terms
 from dulang.ingredients.negation import find_negated_indexes, find_precaution_ranges
 from dulang.ingredients.normalization import normalize_text
-from dulang.ingredients.qualifiers import find_qualifier, is_cleared
+from dulang.ingredients.qualifiers import find_qualifier, has_plant_origin_statement, is_cleared
 from dulang.ingredients.recognition import is_text_recognized
 from dulang.ingredients.rules import Substance
 from dulang.ingredients.schemas import FlagSeverity, IngredientCheck, IngredientFlag, TextSpan
@@ -47,10 +47,13 @@ def _evaluate_matches(
         return
     negated_indexes = find_negated_indexes(text, matches)
     precaution_offsets = set[int]().union(*find_precaution_ranges(text))
+    has_plant_additives = has_plant_origin_statement(text)
     last_cleared: TermMatch | None = None
     for index, match in enumerate(matches):
         substance = match.value
         if substance is None or index in negated_indexes:
+            continue
+        if has_plant_additives and substance.numbers and "plant" in substance.cleared_by:
             continue
         if is_cleared(text, match.start, match.end, substance) or (
             last_cleared is not None and _is_restatement(text, last_cleared, match)
@@ -72,4 +75,4 @@ def _create_finding(text: str, match: TermMatch, substance: Substance) -> _Findi
     qualifier = find_qualifier(text, match.start, match.end, substance)
     if qualifier is None:
         return _Finding(substance.title, substance.note, substance.severity)
-    return _Finding(f"{substance.title} ({qualifier.title})", qualifier.note, FlagSeverity.DOUBTFUL)
+    return _Finding(f"{substance.title} {qualifier.title}", qualifier.note, FlagSeverity.DOUBTFUL)

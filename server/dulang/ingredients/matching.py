@@ -5,7 +5,7 @@ from collections.abc import Iterator
 
 import regex
 
-from dulang.ingredients.phrases import PhraseIndex, PhraseMatch, is_latin_letter
+from dulang.ingredients.phrases import PhraseIndex, PhraseMatch
 from dulang.ingredients.rules import (
     CONTEXT_RULES,
     EXCEPTIONS,
@@ -17,6 +17,8 @@ from dulang.ingredients.rules import (
 # The value is None for a term that is known and not flagged, such as "root beer" or E330.
 TermMatch = PhraseMatch[Substance | None]
 
+_MIN_MISSPELLED_LENGTH = 4
+_OCR_CONFUSIONS = {"l": ("i", "1"), "i": ("l", "1"), "o": ("0",), "m": ("rn",)}
 _MAX_CLASS_DISTANCE = 80
 _NUMBER_PATTERN = regex.compile(
     r"""
@@ -41,12 +43,23 @@ def _build_name_index() -> PhraseIndex[Substance | None]:
     substances_by_name: dict[str, Substance | None] = dict.fromkeys(EXCEPTIONS.list_phrases())
     for substance in SUBSTANCES:
         substances_by_name |= dict.fromkeys(substance.list_phrases(), substance)
-    plurals = {
-        f"{name}s": substance
-        for name, substance in substances_by_name.items()
-        if is_latin_letter(name[-1]) and (substance is None or name in substance.en)
+    substances_by_variant: dict[str, Substance | None] = {
+        f"{name}s": None for name in EXCEPTIONS.en
     }
-    return PhraseIndex(plurals | substances_by_name)
+    for substance in SUBSTANCES:
+        for name in substance.en:
+            variants = [f"{name}s", *_generate_misspellings(name)]
+            substances_by_variant |= dict.fromkeys(variants, substance)
+    return PhraseIndex(substances_by_variant | substances_by_name)
+
+
+def _generate_misspellings(name: str) -> Iterator[str]:
+    """Yields a one-word `name` with one letter doubled, or replaced by what OCR mistakes it for."""
+    if len(name) < _MIN_MISSPELLED_LENGTH or " " in name:
+        return
+    for index, letter in enumerate(name):
+        for replacement in (letter * 2, *_OCR_CONFUSIONS.get(letter, ())):
+            yield name[:index] + replacement + name[index + 1 :]
 
 
 _NAME_INDEX = _build_name_index()

@@ -9,16 +9,19 @@ from dulang.ingredients.phrases import PhraseIndex, build_alternation
 from dulang.ingredients.rules import CONTEXT_RULES
 
 _NEGATION_BEFORE = build_alternation(CONTEXT_RULES.negation_before.list_phrases())
+_NEGATION_PREFIX = build_alternation(CONTEXT_RULES.negation_prefixes.list_phrases())
 _NEGATION_AFTER = build_alternation(CONTEXT_RULES.negation_after.list_phrases())
 _NOT_NEGATION = build_alternation(CONTEXT_RULES.negation_after_exceptions.list_phrases())
 _AND = build_alternation(CONTEXT_RULES.conjunctions.list_phrases())
 _OR = build_alternation(CONTEXT_RULES.alternatives.list_phrases())
+_CLASS = build_alternation(CONTEXT_RULES.additive_classes.list_phrases())
 
 # (?r) matches backwards from `endpos`. The optional group is for "no artificial colours or lard".
 _BEFORE_PATTERN = regex.compile(
-    rf"(?r){_NEGATION_BEFORE}(?:(?: \p{{L}}{{1,20}}){{1,3}} {_OR})?(?P<colon> ?:)? ?"
+    rf"(?r)(?:{_NEGATION_BEFORE}(?:(?: \p{{L}}{{1,20}})? {_CLASS} {_OR}| ?:)?"
+    rf"|(?P<prefix>{_NEGATION_PREFIX})) ?"
 )
-_AFTER_PATTERN = regex.compile(rf" ?(?!{_NOT_NEGATION}){_NEGATION_AFTER}")
+_AFTER_PATTERN = regex.compile(rf" ?(?!{_NOT_NEGATION}){_NEGATION_AFTER}(?P<noun> \p{{Latin}})?")
 _LINK_PATTERN = regex.compile(rf" ?(?P<comma>,)? ?(?:(?P<or>{_OR})|(?P<and>{_AND}))? ?")
 
 _PRECAUTION_INDEX = PhraseIndex(
@@ -27,7 +30,7 @@ _PRECAUTION_INDEX = PhraseIndex(
     | dict.fromkeys(CONTEXT_RULES.statement_openers.list_phrases(), "opener")
 )
 _MAX_STATEMENT_LENGTH = 250
-_DELIMITER_PATTERN = regex.compile(r"[()]|\.(?!\d)")
+_DELIMITER_PATTERN = regex.compile(r"[()]|\.(?!\d)|%")
 
 
 def is_preceded_by_negation(text: str, offset: int) -> bool:
@@ -38,10 +41,13 @@ def find_negated_indexes(text: str, matches: Sequence[TermMatch]) -> set[int]:
     """Returns the indexes in `matches` of the terms that the label says are absent."""
     negated_indexes: set[int] = set()
     for index, match in enumerate(matches):
-        if is_preceded_by_negation(text, match.start):
-            negated_indexes.update(range(index, _find_list_end(text, matches, index) + 1))
-        elif _AFTER_PATTERN.match(text, match.end):
-            negated_indexes.update(range(_find_list_start(text, matches, index), index + 1))
+        # "non-animal rennet and bacon" and "bacon and alcohol-free beer" deny one term only.
+        if before := _BEFORE_PATTERN.match(text, 0, match.start):
+            last_index = index if before["prefix"] else _find_list_end(text, matches, index)
+            negated_indexes.update(range(index, last_index + 1))
+        elif after := _AFTER_PATTERN.match(text, match.end):
+            first_index = index if after["noun"] else _find_list_start(text, matches, index)
+            negated_indexes.update(range(first_index, index + 1))
     return negated_indexes
 
 
@@ -86,10 +92,12 @@ def find_precaution_ranges(text: str) -> Iterator[range]:
 
 
 def _find_statement_end(text: str, start: int) -> int:
-    """A statement ends with its sentence, or with the brackets that enclose it."""
+    """A statement ends with its sentence or its brackets, or before an item with a quantity."""
     limit = start + _MAX_STATEMENT_LENGTH
     depth = 0
     for delimiter in _DELIMITER_PATTERN.finditer(text, start, limit):
+        if delimiter[0] == "%":
+            return max(start, text.rfind(",", start, delimiter.start()))
         depth += {"(": 1, ")": -1, ".": 0}[delimiter[0]]
         if depth < 0 or delimiter[0] == ".":
             return int(delimiter.start())

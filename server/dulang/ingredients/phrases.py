@@ -19,7 +19,7 @@ def parse_phrases(source: str) -> list[str]:
     """Expands `"{red|white} wine, beer"` to the normalized `red wine`, `white wine` and `beer`."""
     phrases = []
     for entry in source.split(","):
-        alternatives = [part.split("|") for part in _ALTERNATIVES_PATTERN.split(entry)]
+        alternatives = [part.split("|") for part in _ALTERNATIVES_PATTERN.split(entry.strip())]
         phrases += [normalize_text("".join(parts)).text.strip() for parts in product(*alternatives)]
     return [phrase for phrase in phrases if phrase]
 
@@ -44,7 +44,7 @@ class PhraseMatch(NamedTuple, Generic[T]):
 
 
 class PhraseIndex(Generic[T]):
-    """An Aho-Corasick automaton, so that the time of a search does not depend on the phrase count."""
+    """An Aho-Corasick automaton: the time of a search does not depend on the phrase count."""
 
     def __init__(self, values_by_phrase: Mapping[str, T]) -> None:
         self._automaton = ahocorasick.Automaton()

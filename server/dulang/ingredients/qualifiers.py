@@ -5,19 +5,30 @@ from functools import cache
 import regex
 
 from dulang.ingredients.negation import is_preceded_by_negation
-from dulang.ingredients.phrases import build_alternation
+from dulang.ingredients.phrases import PhraseIndex, build_alternation
 from dulang.ingredients.rules import CONTEXT_RULES, Qualifier, QualifierName, SourceName, Substance
 
 _MAX_BRACKET_LENGTH = 120
 _CONNECTOR = build_alternation(CONTEXT_RULES.source_connectors.list_phrases())
 _CLASS = build_alternation(CONTEXT_RULES.additive_classes.list_phrases())
+_AND = build_alternation(CONTEXT_RULES.conjunctions.list_phrases())
+_ALLERGEN_STATEMENT = build_alternation(CONTEXT_RULES.allergen_statements.list_phrases())
 
 _OPEN_BRACKET_PATTERN = regex.compile(rf"(?r)(?:\([^()]{{0,{_MAX_BRACKET_LENGTH}}}|: ?)")
 _ITEMIZED_PATTERN = regex.compile(
-    rf"[^,.()]{{0,30}}(?:\([\d.,% ]+\) ?)?(?:: ?)?\([^)]{{1,{_MAX_BRACKET_LENGTH}}},"
+    rf"[^,.()]{{0,20}}(?:\(?[\d.,]{{1,5}} ?%\)? ?)?\((?!{_ALLERGEN_STATEMENT}|[\d,]+ ?%\))"
+    rf"[^)]{{1,{_MAX_BRACKET_LENGTH}}}[,(]"
 )
-_ITEM_START_PATTERN = regex.compile(r"(?r)(?:^|[,./:(]) ?")
-_ITEM_END_PATTERN = regex.compile(r" ?(?:$|[,./)])")
+_ITEM_START_PATTERN = regex.compile(rf"(?r)(?:^|[,.:(]|{_AND}) ?")
+_ITEM_END_PATTERN = regex.compile(rf" ?(?:$|[,.)]|{_AND}(?! ?{_CLASS})|\({_ALLERGEN_STATEMENT})")
+_PLANT_ORIGIN_INDEX = PhraseIndex(
+    dict.fromkeys(CONTEXT_RULES.plant_origin_statements.list_phrases())
+)
+
+
+def has_plant_origin_statement(text: str) -> bool:
+    """Returns whether the label states the origin of all its additives, as Malaysian ones do."""
+    return bool(_PLANT_ORIGIN_INDEX.find_matches(text))
 
 
 def is_cleared(text: str, start: int, end: int, substance: Substance) -> bool:

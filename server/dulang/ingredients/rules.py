@@ -54,6 +54,7 @@ class Qualifier(RuleModel):
 
 class ContextRules(RuleModel):
     negation_before: Translations
+    negation_prefixes: Translations
     negation_after: Translations
     negation_after_exceptions: Translations
     conjunctions: Translations
@@ -61,6 +62,8 @@ class ContextRules(RuleModel):
     precaution_before: Translations
     precaution_after: Translations
     statement_openers: Translations
+    allergen_statements: Translations
+    plant_origin_statements: Translations
     source_connectors: Translations
     additive_classes: Translations
     sources: dict[SourceName, Translations]
