@@ -7,7 +7,7 @@ const CAMERA_PERMISSION = 'Dulang uses the camera to scan barcodes and to take t
 
 function readRequiredVariable(name: string): string {
   const value = process.env[name];
-  if (!value) throw new Error(`${name} is not set. A release build needs it; see docs/release.md.`);
+  if (!value) throw new Error(`${name} is not set. A release build needs it.`);
   return value;
 }
 
