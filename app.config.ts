@@ -5,14 +5,13 @@ import baseConfig from './expo.base.json';
 const APPLICATION_ID = 'app.dulang.mobile';
 const CAMERA_PERMISSION = 'Dulang uses the camera to scan barcodes and to take the photos you add.';
 
-function readRequiredVariable(name: string): string {
-  const value = process.env[name];
+function requireVariable(name: string, value: string | undefined): string {
   if (!value) throw new Error(`${name} is not set. A release build needs it.`);
   return value;
 }
 
 function readApiUrl(): string {
-  const apiUrl = readRequiredVariable('API_URL');
+  const apiUrl = requireVariable('API_URL', process.env.API_URL);
   if (!apiUrl.startsWith('https://')) {
     throw new Error(`API_URL must start with https://, but is "${apiUrl}".`);
   }
@@ -21,11 +20,18 @@ function readApiUrl(): string {
 
 /** The release configuration. `npm run dev` uses dev/app.config.js. */
 export default function createConfig(): ExpoConfig {
+  const apiUrl = readApiUrl();
+  // Without a key, an Android release crashes when it shows a map.
+  const androidGoogleMapsApiKey = requireVariable(
+    'ANDROID_GOOGLE_MAPS_API_KEY',
+    process.env.ANDROID_GOOGLE_MAPS_API_KEY
+  );
+
   return {
     ...(baseConfig as ExpoConfig),
     platforms: ['ios', 'android'],
     icon: './assets/icon.png',
-    extra: { apiUrl: readApiUrl() },
+    extra: { apiUrl },
     ios: {
       bundleIdentifier: APPLICATION_ID,
       config: { usesNonExemptEncryption: false },
@@ -82,11 +88,7 @@ export default function createConfig(): ExpoConfig {
           motionUsagePermission: false,
         },
       ],
-      [
-        'react-native-maps',
-        // Without a key, an Android release crashes when it shows a map.
-        { androidGoogleMapsApiKey: readRequiredVariable('ANDROID_GOOGLE_MAPS_API_KEY') },
-      ],
+      ['react-native-maps', { androidGoogleMapsApiKey }],
     ],
   };
 }
