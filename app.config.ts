@@ -45,11 +45,10 @@ export default function createConfig(): ExpoConfig {
       },
       // The caches hold orders and queued photos, which must not reach a cloud backup.
       allowBackup: false,
+      // The storage permissions stay: the photo picker needs them on Android 9 and older.
       blockedPermissions: [
-        'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.RECORD_AUDIO',
         'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
     },
     plugins: [
