@@ -5,6 +5,7 @@ from typing import Protocol
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dulang.orders import payable as orders
 from dulang.payments.models import Invoice, InvoiceKind
 
 
@@ -27,4 +28,6 @@ class Payable(Protocol):
         """React to the success of the refund that close_invoice created."""
 
 
-PAYABLES: dict[InvoiceKind, Payable] = {}
+PAYABLES: dict[InvoiceKind, Payable] = {
+    InvoiceKind.ORDER: orders,
+}

@@ -9,6 +9,24 @@ down_revision = "0003"
 
 def upgrade() -> None:
     op.create_table(
+        "menu_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("available", sa.Boolean(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.CheckConstraint("price_cents > 0", name=op.f("ck_menu_items_positive_price")),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["restaurants.id"], name=op.f("fk_menu_items_restaurant_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_items")),
+    )
+    op.create_index(op.f("ix_menu_items_restaurant_id"), "menu_items", ["restaurant_id"])
+    op.create_table(
         "invoices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), sa.Identity(always=False, start=1001), nullable=False),
@@ -49,6 +67,42 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
     )
     op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("state", sa.String(32), nullable=False),
+        sa.Column("pickup_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pickup_code", sa.Text(), nullable=False),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("cancellation_cause", sa.String(32), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["invoices.id"], name=op.f("fk_orders_id")),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["restaurants.id"], name=op.f("fk_orders_restaurant_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_orders_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+    )
+    op.create_index(op.f("ix_orders_created_at_id"), "orders", ["created_at", "id"])
+    op.create_index(
+        op.f("ix_orders_paid_at"), "orders", ["paid_at"], postgresql_where=sa.text("state = 'paid'")
+    )
+    op.create_index(
+        op.f("ix_orders_restaurant_id_paid_at_id"), "orders", ["restaurant_id", "paid_at", "id"]
+    )
+    op.create_index(
+        op.f("ix_orders_restaurant_id_state_pickup_at"),
+        "orders",
+        ["restaurant_id", "state", "pickup_at"],
+    )
+    op.create_index(
+        op.f("ix_orders_user_id_created_at_id"), "orders", ["user_id", "created_at", "id"]
+    )
+    op.create_table(
         "payments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("invoice_id", sa.Uuid(), nullable=False),
@@ -74,6 +128,29 @@ def upgrade() -> None:
         ["invoice_id"],
         unique=True,
         postgresql_where=sa.text("is_applied"),
+    )
+    op.create_table(
+        "order_lines",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("menu_item_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("unit_price_cents", sa.Integer(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_lines_order_id")),
+        sa.PrimaryKeyConstraint("order_id", "position", name=op.f("pk_order_lines")),
+    )
+    op.create_table(
+        "order_transitions",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("state", sa.String(32), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_transitions_order_id")
+        ),
+        sa.PrimaryKeyConstraint("order_id", "position", name=op.f("pk_order_transitions")),
     )
     op.create_table(
         "refunds",
@@ -115,6 +192,10 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("webhook_events")
     op.drop_table("refunds")
+    op.drop_table("order_transitions")
+    op.drop_table("order_lines")
     op.drop_table("payments")
+    op.drop_table("orders")
     op.drop_table("idempotency_records")
     op.drop_table("invoices")
+    op.drop_table("menu_items")

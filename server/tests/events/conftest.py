@@ -1,0 +1,1 @@
+from tests.orders.conftest import api  # noqa: F401
