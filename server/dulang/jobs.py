@@ -5,11 +5,9 @@ from dulang.contributions import jobs as contributions
 from dulang.core import jobs as core
 from dulang.orders import jobs as orders
 from dulang.payments import jobs as payments
-from dulang.registrations import jobs as registrations
 
 JOBS = [
     *orders.JOBS,
-    *registrations.JOBS,
     *payments.JOBS,
     *contributions.JOBS,
     *accounts.JOBS,

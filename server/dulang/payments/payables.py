@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dulang.orders import payable as orders
 from dulang.payments.models import Invoice, InvoiceKind
+from dulang.registrations import payable as registrations
 
 
 class Payable(Protocol):
@@ -30,4 +31,5 @@ class Payable(Protocol):
 
 PAYABLES: dict[InvoiceKind, Payable] = {
     InvoiceKind.ORDER: orders,
+    InvoiceKind.REGISTRATION: registrations,
 }

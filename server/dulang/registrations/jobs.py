@@ -1,3 +1,0 @@
-from dulang.core.scheduler import Job
-
-JOBS: list[Job] = []
