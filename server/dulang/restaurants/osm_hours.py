@@ -81,7 +81,8 @@ def parse_osm_hours(text: str) -> WeeklyHours:
 
 def format_osm_hours(hours: WeeklyHours) -> str:
     rules = []
-    for intervals, group in groupby(range(7), key=lambda index: hours.get(WEEKDAYS[index], [])):
+    week: list[list[list[str]]] = [hours.get(weekday, []) for weekday in WEEKDAYS]
+    for intervals, group in groupby(range(7), key=lambda index: week[index]):
         days = [DAY_ABBREVIATIONS[index] for index in group]
         day_range = f"{days[0]}-{days[-1]}" if len(days) > 1 else days[0]
         times = ",".join(f"{start}-{end.replace('00:00', '24:00')}" for start, end in intervals)
@@ -160,11 +161,7 @@ def _evaluate_rules(rules: list[Rule]) -> list[list[Interval]]:
 def _apply_rule(rule: Rule, intervals: list[Interval]) -> list[Interval]:
     if rule.is_off:
         return _subtract_intervals(intervals, rule.intervals) if rule.intervals else []
-    if not rule.is_additional:
-        return rule.intervals
-    if _subtract_intervals(intervals, rule.intervals) != intervals:
-        raise ValueError("a rule after a comma overlaps an earlier one; use a semicolon")
-    return intervals + rule.intervals
+    return intervals + rule.intervals if rule.is_additional else rule.intervals
 
 
 def _subtract_intervals(intervals: list[Interval], breaks: list[Interval]) -> list[Interval]:

@@ -3,9 +3,9 @@
 import re
 import unicodedata
 from collections import Counter
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from itertools import islice, zip_longest
 from pathlib import Path
 
@@ -13,6 +13,7 @@ from dulang.tabular.report import ImportReport
 from dulang.tabular.sheets import Record, Sheet, TableError, open_sheets
 
 MAX_ROW_COUNT = 500_000
+MAX_COLUMN_COUNT = 500
 HEADER_SEARCH_ROW_COUNT = 20
 BLANK_PLACEHOLDERS = frozenset({"", "-", "–", "—", "N/A", "n/a", "NULL", "null"})
 SPREADSHEET_ERRORS = frozenset({"#N/A", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#VALUE!", "#DIV/0!"})
@@ -25,6 +26,18 @@ class TableColumns:
 
     required: Sequence[str]
     optional: Sequence[str]
+    # For a column name, a pattern of its other titles, in lower case without separators.
+    title_patterns: Mapping[str, str] = field(default_factory=dict)
+
+    def find_column_name(self, title: str) -> str | None:
+        normalized_title = _normalize_title(title)
+        for name in (*self.required, *self.optional):
+            pattern = self.title_patterns.get(name)
+            if normalized_title == _normalize_title(name) or (
+                pattern and re.fullmatch(pattern, normalized_title)
+            ):
+                return name
+        return None
 
 
 @dataclass(frozen=True, slots=True)
@@ -75,11 +88,10 @@ def _normalize_title(title: str) -> str:
 
 
 def _list_header_candidates(sheet: Sheet, columns: TableColumns) -> Iterator[Header]:
-    names = {_normalize_title(name): name for name in (*columns.required, *columns.optional)}
     records = islice(sheet.read_records(), HEADER_SEARCH_ROW_COUNT)
     for index, (line_number, titles) in enumerate(records):
-        column_names = [names.get(_normalize_title(title)) for title in titles]
-        yield Header(sheet, index, line_number, titles, column_names)
+        column_names = [columns.find_column_name(title) for title in titles[:MAX_COLUMN_COUNT]]
+        yield Header(sheet, index, line_number, titles[:MAX_COLUMN_COUNT], column_names)
 
 
 def _count_known_columns(header: Header) -> int:

@@ -1,0 +1,225 @@
+"""Creates and updates restaurants from the rows of an import file."""
+
+import uuid
+from collections import defaultdict
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import ColumnElement, any_, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dulang.history.models import ChangeSource, RecordType
+from dulang.history.service import ChangeOrigin, RecordChange, record_changes
+from dulang.restaurants.fields import get_audited_values
+from dulang.restaurants.import_rows import COLUMN_NAMES, InvalidRowError, merge_row, parse_cells
+from dulang.restaurants.models import Restaurant
+from dulang.restaurants.storage import upsert_restaurants
+from dulang.tabular.reader import TableRow
+from dulang.tabular.report import ImportReport
+
+# upsert_restaurants replaces whole rows, so an update also reads the columns that no file sets.
+STORED_COLUMN_NAMES = (
+    *COLUMN_NAMES,
+    "id",
+    "photo_id",
+    "is_partner",
+    "accepting_orders",
+    "is_edited_in_app",
+    "is_archived",
+    "version",
+)
+
+Values = Mapping[str, Any]
+# A source_id, or a name and coordinates.
+Identity = str | tuple[str, float | None, float | None]
+
+
+@dataclass(frozen=True)
+class RowChange:
+    line_number: int
+    restaurant_id: uuid.UUID
+    # Empty for a new restaurant.
+    stored_values: Values
+    new_values: Values
+
+
+async def import_restaurant_rows(
+    session: AsyncSession,
+    batches: Iterable[list[TableRow]],
+    report: ImportReport,
+    *,
+    should_overwrite: bool,
+    now: datetime,
+) -> None:
+    importer = RestaurantImporter(session, report, should_overwrite, now)
+    for batch in batches:
+        await importer.import_batch(batch)
+
+
+class RestaurantImporter:
+    def __init__(
+        self, session: AsyncSession, report: ImportReport, should_overwrite: bool, now: datetime
+    ) -> None:
+        self._session = session
+        self._report = report
+        self._should_overwrite = should_overwrite
+        self._now = now
+        # The line that matched or created each restaurant. A second such line is a duplicate.
+        self._line_numbers: dict[uuid.UUID, int] = {}
+
+    async def import_batch(self, rows: list[TableRow]) -> None:
+        parsed_rows = {}
+        for row in rows:
+            try:
+                parsed_rows[row.line_number] = parse_cells(row)
+            except InvalidRowError as error:
+                self._reject_row(row.line_number, error)
+
+        candidates = await self._fetch_candidates(list(parsed_rows.values()))
+        changes = []
+        for line_number, cell_values in parsed_rows.items():
+            try:
+                if change := self._plan_change(line_number, cell_values, candidates):
+                    changes.append(change)
+            except InvalidRowError as error:
+                self._reject_row(line_number, error)
+        await self._store_changes(changes)
+
+    def _reject_row(self, line_number: int, error: InvalidRowError) -> None:
+        for column, reason in sorted(error.reasons_by_column.items()):
+            self._report.reject_row(line_number, column, reason)
+
+    async def _fetch_candidates(self, rows: list[Values]) -> dict[Identity, list[Values]]:
+        """Return the stored restaurants that `rows` might match, by each of their identities."""
+        source_ids = [_get_source_id(row) for row in rows if "source_id" in row]
+        latitudes = [row["lat"] for row in rows if "lat" in row]
+        stored_rows = await self._fetch_stored_values(
+            _build_any_condition("source_id", source_ids) | _build_any_condition("lat", latitudes)
+        )
+        candidates: dict[Identity, list[Values]] = defaultdict(list)
+        for stored_values in stored_rows:
+            _add_candidate(candidates, stored_values)
+        return candidates
+
+    async def _fetch_stored_values(
+        self, condition: ColumnElement[bool], *, for_update: bool = False
+    ) -> list[Values]:
+        columns = [Restaurant.__table__.c[name] for name in STORED_COLUMN_NAMES]
+        statement = select(*columns).where(condition).order_by(Restaurant.id)
+        if for_update:
+            statement = statement.with_for_update(key_share=True)
+        rows = await self._session.execute(statement)
+        return [dict(zip(STORED_COLUMN_NAMES, row, strict=True)) for row in rows]
+
+    def _match_restaurant(
+        self, cell_values: Values, candidates: dict[Identity, list[Values]]
+    ) -> Values:
+        """Return the stored values that the row refers to, or {} for a new restaurant."""
+        namesakes = candidates.get(_get_position_identity(cell_values), [])
+        if source_id := _get_source_id(cell_values):
+            # A restaurant that was stored without a source_id can be given one.
+            matches = candidates.get(source_id) or [
+                values
+                for values in namesakes
+                if values["source_id"] is None and values["id"] not in self._line_numbers
+            ]
+        else:
+            matches = sorted(namesakes, key=lambda values: values["source_id"] is not None)
+
+        for values in matches:
+            if values["id"] not in self._line_numbers:
+                return values
+        if matches:
+            reason = f"the same restaurant is on line {self._line_numbers[matches[0]['id']]}"
+            raise InvalidRowError({"source_id" if source_id else "name": reason})
+        return {}
+
+    def _plan_change(
+        self, line_number: int, cell_values: Values, candidates: dict[Identity, list[Values]]
+    ) -> RowChange | None:
+        stored_values = self._match_restaurant(cell_values, candidates)
+        new_values, warnings = merge_row(cell_values, stored_values, self._now)
+        restaurant_id = stored_values.get("id") or uuid.uuid4()
+        self._line_numbers[restaurant_id] = line_number
+        _add_candidate(candidates, {**new_values, "id": restaurant_id})
+
+        is_unchanged = new_values.items() <= stored_values.items()
+        if not is_unchanged and self._is_protected(stored_values):
+            self._report.skip_edited_row(line_number)
+            return None
+        for column, reason in warnings.items():
+            self._report.add_warning(line_number, column, reason)
+        if is_unchanged:
+            self._report.unchanged_count += 1
+            return None
+        return RowChange(line_number, restaurant_id, stored_values, new_values)
+
+    def _is_protected(self, stored_values: Values) -> bool:
+        return bool(stored_values.get("is_edited_in_app")) and not self._should_overwrite
+
+    async def _store_changes(self, changes: list[RowChange]) -> None:
+        # Only changed rows are locked, so a long import does not block the others' orders.
+        updated_ids = [change.restaurant_id for change in changes if change.stored_values]
+        locked_rows = await self._fetch_stored_values(
+            _build_any_condition("id", updated_ids), for_update=True
+        )
+        current_rows = {values["id"]: values for values in locked_rows}
+
+        rows, history_changes = [], []
+        for change in changes:
+            current_values = current_rows.get(change.restaurant_id, {})
+            if current_values != change.stored_values:
+                reason = "the restaurant changed during the import; import the file again"
+                self._report.reject_row(change.line_number, None, reason)
+                continue
+            rows.append(
+                {
+                    **current_values,
+                    **change.new_values,
+                    "id": change.restaurant_id,
+                    "version": current_values.get("version", 0) + 1,
+                    "updated_at": self._now,
+                }
+            )
+            history_changes.append(
+                RecordChange(
+                    str(change.restaurant_id),
+                    get_audited_values(current_values),
+                    get_audited_values(change.new_values),
+                )
+            )
+            if current_values:
+                self._report.updated_count += 1
+            else:
+                self._report.created_count += 1
+
+        await upsert_restaurants(self._session, rows=rows)
+        await record_changes(
+            self._session,
+            record_type=RecordType.RESTAURANT,
+            changes=history_changes,
+            origin=ChangeOrigin(ChangeSource.IMPORT),
+            now=self._now,
+        )
+
+
+def _build_any_condition(column_name: str, values: list[Any]) -> ColumnElement[bool]:
+    column = Restaurant.__table__.c[column_name]
+    return column == any_(literal(values, ARRAY(column.type)))
+
+
+def _get_source_id(values: Values) -> str:
+    return " ".join((values.get("source_id") or "").split())
+
+
+def _get_position_identity(values: Values) -> Identity:
+    return " ".join(values.get("name", "").casefold().split()), values.get("lat"), values.get("lng")
+
+
+def _add_candidate(candidates: dict[Identity, list[Values]], values: Values) -> None:
+    candidates[_get_position_identity(values)].append(values)
+    if source_id := values["source_id"]:
+        candidates[source_id].append(values)
