@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { createPhotoPicker } from '@/adapters/photos/createPhotoPicker';
 
 import { browserCamera } from './browserCamera';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserExternalApps } from './browserExternalApps';
 import { browserHaptics } from './browserHaptics';
 import { browserLocation } from './browserLocation';
@@ -18,5 +19,6 @@ export const browserAdapters: Adapters = {
   photoPicker: createPhotoPicker(browserPhotoStorage),
   photoStorage: browserPhotoStorage,
   secureStorage: browserSecureStorage,
+  DateTimePicker: BrowserDateTimePicker,
   MapView: BrowserMapView,
 };

@@ -1,11 +1,10 @@
-import Toast from 'react-native-toast-message';
-
 import type { ExternalApps } from '@/adapters/externalApps/externalApps';
+import { showConfirmationToast } from '@/components/ui';
 
 import { setCameraPermission } from './browserCamera';
 
 async function describeAction(description: string): Promise<boolean> {
-  Toast.show({ text1: `On a phone: ${description}` });
+  showConfirmationToast(`On a phone: ${description}`);
   return true;
 }
 

@@ -7,6 +7,7 @@ import {
 } from 'react';
 
 import type { CameraAdapter } from '@/adapters/camera/camera';
+import type { DateTimePickerProps } from '@/adapters/dateTimePicker/dateTimePicker';
 import type { ExternalApps } from '@/adapters/externalApps/externalApps';
 import type { HapticsAdapter } from '@/adapters/haptics/haptics';
 import type { LocationAdapter } from '@/adapters/location/location';
@@ -23,6 +24,7 @@ export interface Adapters {
   photoPicker: PhotoPicker;
   photoStorage: PhotoStorage;
   secureStorage: SecureStorage;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;
 }
 

@@ -1,5 +1,6 @@
 import type { Adapters } from '@/adapters/adapters';
 import { deviceCamera } from '@/adapters/camera/deviceCamera';
+import { DeviceDateTimePicker } from '@/adapters/dateTimePicker/DeviceDateTimePicker';
 import { deviceExternalApps } from '@/adapters/externalApps/deviceExternalApps';
 import { deviceHaptics } from '@/adapters/haptics/deviceHaptics';
 import { deviceLocation } from '@/adapters/location/deviceLocation';
@@ -16,5 +17,6 @@ export const deviceAdapters: Adapters = {
   photoPicker: createPhotoPicker(devicePhotoStorage),
   photoStorage: devicePhotoStorage,
   secureStorage: deviceSecureStorage,
+  DateTimePicker: DeviceDateTimePicker,
   MapView: DeviceMapView,
 };

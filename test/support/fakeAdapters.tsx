@@ -1,7 +1,8 @@
 import { useImperativeHandle } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, TextInput, View } from 'react-native';
 
 import type { BarcodeViewProps } from '@/adapters/camera/camera';
+import type { DateTimePickerProps } from '@/adapters/dateTimePicker/dateTimePicker';
 import type { Destination, SharedFile } from '@/adapters/externalApps/externalApps';
 import type { PositionResult } from '@/adapters/location/location';
 import type { MapRegion, MapViewProps } from '@/adapters/map/map';
@@ -40,6 +41,17 @@ function createFakePhotoStorage() {
 /** Scan with `fireEvent(screen.getByLabelText('Camera preview'), 'scan', barcode)`. */
 function FakeBarcodeView(props: BarcodeViewProps) {
   return <View accessibilityLabel="Camera preview" {...props} />;
+}
+
+/** Pick with `fireEvent.changeText(screen.getByLabelText('Selected date'), '2027-08-31')`. */
+function FakeDateTimePicker({ mode, initialValue, onConfirm, onClose }: DateTimePickerProps) {
+  function confirmValue(value: string) {
+    onConfirm(value);
+    onClose();
+  }
+  return (
+    <TextInput aria-label={`Selected ${mode}`} value={initialValue} onChangeText={confirmValue} />
+  );
 }
 
 /**
@@ -101,6 +113,7 @@ export function createFakeAdapters() {
     },
     photoStorage: createFakePhotoStorage(),
     secureStorage: createFakeSecureStorage(),
+    DateTimePicker: FakeDateTimePicker,
     MapView: createFakeMapView(),
   };
 }
