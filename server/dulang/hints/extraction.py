@@ -5,7 +5,7 @@ import regex
 _FLAGS = regex.VERBOSE | regex.IGNORECASE | regex.MULTILINE
 _CJK = r"[\p{Han}\p{Hiragana}\p{Katakana}ー、。，（）・]"
 _HEADING = r"""
-    (?:ingredients?\b | ramuan | komposisi | bahan(?:[ -]bahan)? | thành\ phần(?!\ dinh)
+    (?:ingr[eé]dients?\b | ramuan | komposisi | bahan(?:[ -]bahan)? | th[aà]nh\ ph[aâầ]n(?!\ dinh)
     | 原材料名? | 원재료명?(?:\ ?및\ ?함량)? | 配料表? | 原料 | (?<!营养|營養|栄養)成[分份])
 """
 # "Ingredients" also occurs in prose, so a heading is followed by a colon or starts a line.

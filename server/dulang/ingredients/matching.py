@@ -85,10 +85,11 @@ def _find_numbers(text: str) -> Iterator[TermMatch]:
         number = digits + candidate["suffix"]
         if number not in _SUBSTANCES_BY_NUMBER:
             number = digits
+        start, end = candidate.span()
         if number in _SUBSTANCES_BY_NUMBER and (
-            candidate["prefix"] or _is_additive_position(text, *candidate.span(), class_ends)
+            candidate["prefix"] or _is_additive_position(text, start, end, class_ends)
         ):
-            yield PhraseMatch(candidate.start(), candidate.end(), _SUBSTANCES_BY_NUMBER[number])
+            yield PhraseMatch(start, end, _SUBSTANCES_BY_NUMBER[number])
 
 
 def _is_additive_position(text: str, start: int, end: int, class_ends: list[int]) -> bool:
@@ -96,9 +97,10 @@ def _is_additive_position(text: str, start: int, end: int, class_ends: list[int]
     if start <= 1 and end >= len(text) - 1:
         return True
     class_count = bisect_right(class_ends, start)
-    if class_count == 0 or not _ITEM_END_PATTERN.match(text, end):
+    if class_count == 0 or start - class_ends[class_count - 1] > _MAX_CLASS_DISTANCE:
         return False
-    distance = start - class_ends[class_count - 1]
-    return distance <= 1 or (
-        distance <= _MAX_CLASS_DISTANCE and _ITEM_START_PATTERN.match(text, 0, start) is not None
-    )
+    gap = text[class_ends[class_count - 1] : start].strip()
+    if gap in ("(", ":"):
+        return True
+    is_item_start = not gap or _ITEM_START_PATTERN.match(text, 0, start) is not None
+    return is_item_start and _ITEM_END_PATTERN.match(text, end) is not None

@@ -5,16 +5,16 @@ from collections.abc import Iterator, Sequence
 import regex
 
 from dulang.ingredients.matching import TermMatch
-from dulang.ingredients.phrases import PhraseIndex, build_alternation
+from dulang.ingredients.phrases import PhraseIndex
 from dulang.ingredients.rules import CONTEXT_RULES
 
-_NEGATION_BEFORE = build_alternation(CONTEXT_RULES.negation_before.list_phrases())
-_NEGATION_PREFIX = build_alternation(CONTEXT_RULES.negation_prefixes.list_phrases())
-_NEGATION_AFTER = build_alternation(CONTEXT_RULES.negation_after.list_phrases())
-_NOT_NEGATION = build_alternation(CONTEXT_RULES.negation_after_exceptions.list_phrases())
-_AND = build_alternation(CONTEXT_RULES.conjunctions.list_phrases())
-_OR = build_alternation(CONTEXT_RULES.alternatives.list_phrases())
-_CLASS = build_alternation(CONTEXT_RULES.additive_classes.list_phrases())
+_NEGATION_BEFORE = CONTEXT_RULES.negation_before.build_pattern()
+_NEGATION_PREFIX = CONTEXT_RULES.negation_prefixes.build_pattern()
+_NEGATION_AFTER = CONTEXT_RULES.negation_after.build_pattern()
+_NOT_NEGATION = CONTEXT_RULES.negation_after_exceptions.build_pattern()
+_AND = CONTEXT_RULES.conjunctions.build_pattern()
+_OR = CONTEXT_RULES.alternatives.build_pattern()
+_CLASS = CONTEXT_RULES.additive_classes.build_pattern()
 
 # (?r) matches backwards from `endpos`. The optional group is for "no artificial colours or lard".
 _BEFORE_PATTERN = regex.compile(

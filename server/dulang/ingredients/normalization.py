@@ -10,10 +10,13 @@ import regex
 
 from dulang.ingredients.splitting import CLOSING_BRACKETS, OPENING_BRACKETS, has_one_item_per_line
 
-_SPACING = r"[\s\p{Pd}_*]+"
+_SPACING = r"[\s\p{Pd}_*]{1,200}"
 _SPACING_PATTERN = regex.compile(_SPACING)
-# A cluster is a run of spacing, or a character with the marks and Hangul jamo that compose with it.
-_CLUSTER_PATTERN = regex.compile(rf"(?s){_SPACING}|.[\p{{M}}\u1160-\u11ff\uff9e\uff9f]{{0,8}}")
+# No match starts or ends inside a cluster: a run of ASCII letters, a run of spacing, or one
+# character with the marks and Hangul jamo that compose with it.
+_CLUSTER_PATTERN = regex.compile(
+    rf"(?s)[A-Za-z]{{1,24}}(?!\p{{M}})|{_SPACING}|.[\p{{M}}\u1160-\u11ff\uff9e\uff9f]{{0,8}}"
+)
 _PUNCTUATION_TABLE = str.maketrans(
     dict.fromkeys(OPENING_BRACKETS, "(")
     | dict.fromkeys(CLOSING_BRACKETS, ")")
@@ -61,10 +64,8 @@ def normalize_text(text: str) -> NormalizedText:
 
 @lru_cache(maxsize=16_384)
 def _fold_cluster(cluster: str) -> str:
-    if _SPACING_PATTERN.fullmatch(cluster):
-        return " "
-    # NFKC would join these to the preceding word as letters.
-    if cluster in "™℠":
+    # NFKC would turn a trademark sign into letters of the preceding word.
+    if _SPACING_PATTERN.fullmatch(cluster) or cluster in "™℠":
         return " "
     return unicodedata.normalize("NFKC", cluster).casefold().translate(_PUNCTUATION_TABLE)
 

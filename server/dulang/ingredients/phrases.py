@@ -1,6 +1,7 @@
 """Finds known phrases in normalized text, as whole words where the script has word boundaries."""
 
 from collections.abc import Iterable, Mapping
+from functools import lru_cache
 from itertools import product
 from typing import Generic, NamedTuple, TypeVar
 
@@ -24,6 +25,7 @@ def parse_phrases(source: str) -> list[str]:
     return [phrase for phrase in phrases if phrase]
 
 
+@lru_cache(maxsize=16_384)
 def is_latin_letter(character: str) -> bool:
     return _LATIN_LETTER_PATTERN.match(character) is not None
 

@@ -34,7 +34,7 @@ def is_text_recognized(text: str, matches: Sequence[TermMatch]) -> bool:
     if not text.isascii() and _OTHER_SCRIPT_WORD_PATTERN.search(text):
         return False
     latin_words = [word for word in _LATIN_WORD_PATTERN.findall(text) if word not in _NEUTRAL_WORDS]
-    cjk_runs = _CJK_RUN_PATTERN.findall(text)
+    cjk_runs = [] if text.isascii() else _CJK_RUN_PATTERN.findall(text)
     word_count = len(latin_words) + len(cjk_runs)
     if word_count == 0:
         return bool(matches)

@@ -6,7 +6,7 @@ from typing import Annotated, Literal, TypeVar
 
 from pydantic import BaseModel, BeforeValidator, ConfigDict
 
-from dulang.ingredients.phrases import parse_phrases
+from dulang.ingredients.phrases import build_alternation, parse_phrases
 from dulang.ingredients.schemas import FlagSeverity
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
@@ -32,6 +32,9 @@ class Translations(RuleModel):
 
     def list_phrases(self) -> list[str]:
         return [phrase for field in Translations.model_fields for phrase in getattr(self, field)]
+
+    def build_pattern(self) -> str:
+        return build_alternation(self.list_phrases())
 
 
 class Substance(Translations):
@@ -63,6 +66,7 @@ class ContextRules(RuleModel):
     precaution_after: Translations
     statement_openers: Translations
     allergen_statements: Translations
+    explanations: Translations
     plant_origin_statements: Translations
     source_connectors: Translations
     additive_classes: Translations
