@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dulang.core.errors import ConflictError, ServiceUnavailableError
 from dulang.payments.invoices import build_not_found_error, lock_invoice
-from dulang.payments.models import Invoice, InvoiceKind, Payment, PaymentState
+from dulang.payments.models import Invoice, InvoiceKind, InvoiceState, Payment, PaymentState
 from dulang.payments.money import CURRENCY
 from dulang.payments.provider import PaymentProvider, PaymentProviderError, call_with_timeout
 
@@ -42,7 +42,7 @@ def _check_payable(invoice: Invoice, now: datetime) -> None:
     if invoice.is_payable(now):
         return
     detail = f"invoice id={invoice.id} has state={invoice.state}, due_at={invoice.due_at}"
-    if invoice.applied_payment:
+    if invoice.state is InvoiceState.PAID:
         message = f"This {invoice.kind} has already been paid."
         raise ConflictError(code="already_paid", message=message, detail=detail)
     message = f"This {invoice.kind} can no longer be paid. Please start again."

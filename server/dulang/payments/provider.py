@@ -54,7 +54,10 @@ class PaymentProvider(Protocol):
 
 
 async def call_with_timeout(provider_call: Awaitable[Result]) -> Result:
+    """Raise every failure as PaymentProviderError, so that a failing refund is always counted."""
     try:
         return await asyncio.wait_for(provider_call, PROVIDER_TIMEOUT_SECONDS)
-    except TimeoutError as error:
-        raise PaymentProviderError(f"no response in {PROVIDER_TIMEOUT_SECONDS} s") from error
+    except PaymentProviderError:
+        raise
+    except Exception as error:
+        raise PaymentProviderError(f"the call failed with {type(error).__name__}") from error
