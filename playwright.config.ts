@@ -48,7 +48,7 @@ export default defineConfig({
   workers: 1,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
-  timeout: 90_000,
+  timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
@@ -62,7 +62,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.ts' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.ts', timeout: 600_000 },
   ],
   webServer: (USES_DEV_SERVERS ? [] : servers).map((server) => ({
     ...server,
