@@ -9,7 +9,7 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from dulang.core.context import AppContext
 from dulang.core.database import open_transaction
@@ -28,6 +28,12 @@ async def get_database_session(context: Context) -> AsyncIterator[AsyncSession]:
         yield session
 
 
+async def get_read_connection(context: Context) -> AsyncIterator[AsyncConnection]:
+    """Yield a connection without a transaction, which saves a read the BEGIN and the COMMIT."""
+    async with context.engine.connect() as connection:
+        yield await connection.execution_options(isolation_level="AUTOCOMMIT")
+
+
 async def get_current_time(context: Context) -> datetime:
     return context.clock.get_time()
 
@@ -39,5 +45,6 @@ async def get_client_address(request: Request) -> str:
 
 # With scope="function" the commit precedes the response, so a failed commit is never a 200.
 DatabaseSession = Annotated[AsyncSession, Depends(get_database_session, scope="function")]
+ReadConnection = Annotated[AsyncConnection, Depends(get_read_connection, scope="function")]
 CurrentTime = Annotated[datetime, Depends(get_current_time)]
 ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -1,10 +1,12 @@
 import uuid
 from datetime import date, datetime
 from enum import StrEnum
+from typing import Any
 
-from sqlalchemy import CheckConstraint, Computed, Text
+from sqlalchemy import CheckConstraint, Computed, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY, INT4MULTIRANGE, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.types import UserDefinedType
 
 from dulang.core.countries import Country
 from dulang.core.database import Base
@@ -16,12 +18,39 @@ class HalalType(StrEnum):
     MUSLIM_FRIENDLY = "muslim_friendly"
 
 
+class Cube(UserDefinedType[str]):
+    """The type of PostgreSQL's cube extension."""
+
+    cache_ok = True
+
+    def get_col_spec(self, **_: Any) -> str:
+        return "cube"
+
+
+def _declare_search_column(*arguments: Any) -> Mapped[Any]:
+    """Declare a column that is used only inside SQL and is never loaded."""
+    return mapped_column(*arguments, deferred=True, deferred_raiseload=True)
+
+
 class Restaurant(Base):
     """Written only through dulang.restaurants.storage, which computes the derived columns."""
 
     __tablename__ = "restaurants"
     __table_args__ = (
         CheckConstraint("halal_type <> 'certified' OR certifier IS NOT NULL", name="has_certifier"),
+        Index(None, "country", "search_terms", postgresql_using="gin"),
+        Index(
+            None,
+            "country",
+            "position",
+            postgresql_using="gist",
+            postgresql_where=text("NOT is_archived"),
+        ),
+        Index(None, "lat", "lng", "country", "is_archived"),
+        Index(None, "country", "sort_name", "id", "certified_until"),
+        Index(None, "country", postgresql_where=text("accepts_pre_orders")),
+        Index(None, "sort_name", "id"),
+        Index(None, "cert_expires_at", "id", postgresql_where=text("cert_expires_at IS NOT NULL")),
     )
     # Returns the generated columns from each INSERT and UPDATE, so reading them needs no query.
     __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012
@@ -64,13 +93,27 @@ class Restaurant(Base):
     # Derived columns.
     cert_expires_at: Mapped[datetime | None]
     sort_name: Mapped[str] = mapped_column(Text(collation="C"))
-    name_terms: Mapped[str] = mapped_column(TSVECTOR, deferred=True, deferred_raiseload=True)
-    search_terms: Mapped[str] = mapped_column(TSVECTOR, deferred=True, deferred_raiseload=True)
-    open_minutes: Mapped[str] = mapped_column(
-        INT4MULTIRANGE, deferred=True, deferred_raiseload=True
-    )
     accepts_pre_orders: Mapped[bool] = mapped_column(
         Computed(
             "country = 'SG' AND is_partner AND accepting_orders AND NOT is_archived", persisted=True
         )
+    )
+    name_terms: Mapped[str] = _declare_search_column(TSVECTOR)
+    search_terms: Mapped[str] = _declare_search_column(TSVECTOR)
+    # Minutes since Monday 00:00, local time.
+    open_minutes: Mapped[str] = _declare_search_column(INT4MULTIRANGE)
+    # Later than the current time exactly when the status is "certified".
+    certified_until: Mapped[datetime] = _declare_search_column(
+        Computed(
+            "CASE WHEN halal_type = 'certified' THEN coalesce(cert_expires_at, 'infinity') "
+            "ELSE '-infinity' END",
+            persisted=True,
+        )
+    )
+    # A point on the unit sphere. Straight-line distance sorts like great-circle distance.
+    position: Mapped[str] = _declare_search_column(
+        Cube,
+        Computed(
+            "cube(ARRAY[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)])", persisted=True
+        ),
     )

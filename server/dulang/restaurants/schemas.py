@@ -64,3 +64,10 @@ class RestaurantResponse(ResponseModel):
             "utc_offset_minutes": get_utc_offset_minutes(columns["timezone"], now),
         }
         return cls.model_validate(columns | computed_values)
+
+
+RESPONSE_COLUMNS = [
+    column
+    for column in Restaurant.__table__.columns
+    if column.name in RestaurantResponse.model_fields or column.name == "photo_id"
+]

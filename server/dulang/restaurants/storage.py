@@ -1,4 +1,7 @@
-"""The only way to write restaurants: it keeps the derived columns consistent with the others."""
+"""The only way to write restaurants: it keeps the derived columns consistent with the others.
+
+Triggers carry each change on to the tables of dulang.restaurants.search.models.
+"""
 
 import uuid
 from collections.abc import Iterable, Mapping, Sequence
@@ -13,7 +16,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dulang.restaurants.certificates import get_expiry_instant
 from dulang.restaurants.hours import iterate_open_minutes
 from dulang.restaurants.models import Restaurant
-from dulang.restaurants.text import get_exact_name_term, get_index_terms, split_words
+from dulang.restaurants.text import (
+    get_cuisine_term,
+    get_exact_name_term,
+    get_index_terms,
+    split_words,
+)
 
 BATCH_SIZE = 2000
 # Keeps an index entry below PostgreSQL's limit of 2,704 bytes.
@@ -68,17 +76,19 @@ async def save_restaurant(session: AsyncSession, *, restaurant: Restaurant) -> N
 def _compute_derived_values(row: Mapping[str, Any]) -> dict[str, Any]:
     name_words = split_words(row["name"])
     local_name_words = split_words(row.get("local_name") or "")
-    other_fields = [row.get("city"), row.get("address"), *(row.get("cuisines") or [])]
+    cuisines = row.get("cuisines") or []
+    other_fields = [row.get("city"), row.get("address"), *cuisines]
     other_words = split_words(" ".join(filter(None, other_fields)))
 
     name_terms = get_index_terms(name_words + local_name_words)
     exact_terms = {get_exact_name_term(words) for words in (name_words, local_name_words) if words}
+    search_terms = {*name_terms, *get_index_terms(other_words), *map(get_cuisine_term, cuisines)}
     open_ranges = (f"[{start},{end})" for start, end in iterate_open_minutes(row.get("hours")))
     return {
         "cert_expires_at": get_expiry_instant(row.get("cert_expiry"), row["timezone"]),
         "sort_name": " ".join(name_words)[:MAX_SORT_NAME_LENGTH],
         "name_terms": _format_tsvector(name_terms | exact_terms),
-        "search_terms": _format_tsvector(name_terms | get_index_terms(other_words)),
+        "search_terms": _format_tsvector(search_terms),
         "open_minutes": "{" + ",".join(open_ranges) + "}",
     }
 

@@ -6,9 +6,10 @@ from collections.abc import Iterable
 import regex
 
 MAX_WORD_LENGTH = 40
-MAX_EXACT_NAME_LENGTH = 200
-# No word contains this character, so an exact-name term never matches a word or its prefix.
+MAX_PHRASE_LENGTH = 100
+# No word contains these characters, so a marked term never matches a word or its prefix.
 EXACT_NAME_MARKER = "="
+CUISINE_MARKER = "#"
 
 CJK_CHARACTERS = r"\p{Han}\p{Hiragana}\p{Katakana}\p{Hangul}ー"
 CJK_PATTERN = regex.compile(f"[{CJK_CHARACTERS}]")
@@ -50,8 +51,23 @@ def get_query_terms(word: str) -> list[str]:
     return _get_bigrams(word) if is_cjk_word(word) and len(word) > 1 else [word]
 
 
+def get_all_query_terms(words: Iterable[str]) -> list[str]:
+    return sorted({term for word in words for term in get_query_terms(word)})
+
+
+def format_prefix_query(words: Iterable[str]) -> str:
+    """Return a tsquery that matches every word by prefix. Terms need no escaping."""
+    return "&".join(
+        term if is_cjk_word(term) else f"{term}:*" for term in get_all_query_terms(words)
+    )
+
+
 def get_exact_name_term(words: Iterable[str]) -> str:
-    return EXACT_NAME_MARKER + "".join(words)[:MAX_EXACT_NAME_LENGTH]
+    return EXACT_NAME_MARKER + "".join(words)[:MAX_PHRASE_LENGTH]
+
+
+def get_cuisine_term(cuisine: str) -> str:
+    return CUISINE_MARKER + "".join(split_words(cuisine))[:MAX_PHRASE_LENGTH]
 
 
 def _get_bigrams(word: str) -> list[str]:

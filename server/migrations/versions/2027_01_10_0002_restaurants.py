@@ -4,11 +4,106 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
+from dulang.restaurants.models import Cube
+
 revision = "0002"
 down_revision = "0001"
 
+# Adds `restaurants` to the search tables if delta is 1, and removes them if it is -1. Counter rows
+# are written in key order, so that concurrent edits wait for each other instead of deadlocking.
+INDEX_FUNCTION = """
+CREATE FUNCTION index_restaurants(changed restaurants[], delta integer) RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO term_counts AS stored
+    SELECT country, term, delta * count(*),
+        delta * count(*) FILTER (WHERE name_terms @@ term::tsquery)
+    FROM unnest(changed), unnest(tsvector_to_array(search_terms)) AS term
+    GROUP BY 1, 2 ORDER BY 1, 2
+    ON CONFLICT (country, term) DO UPDATE
+    SET restaurant_count = stored.restaurant_count + excluded.restaurant_count,
+        name_count = stored.name_count + excluded.name_count;
+
+    INSERT INTO cuisine_counts AS stored
+    SELECT country, cuisine, delta * count(*)
+    FROM unnest(changed), unnest(cuisines) AS cuisine
+    GROUP BY 1, 2 ORDER BY 1, 2
+    ON CONFLICT (country, cuisine) DO UPDATE
+    SET restaurant_count = stored.restaurant_count + excluded.restaurant_count;
+
+    IF delta > 0 THEN
+        INSERT INTO name_postings
+        SELECT country, get_posting_bucket(term), sort_name, id, term, certified_until
+        FROM unnest(changed), unnest(tsvector_to_array(name_terms)) AS term;
+    ELSE
+        DELETE FROM name_postings
+        WHERE (country, bucket, sort_name, restaurant_id) IN (
+            SELECT country, get_posting_bucket(term), sort_name, id
+            FROM unnest(changed), unnest(tsvector_to_array(name_terms)) AS term
+        );
+        DELETE FROM term_counts WHERE restaurant_count <= 0 AND (country, term) IN (
+            SELECT country, unnest(tsvector_to_array(search_terms)) FROM unnest(changed)
+        );
+        DELETE FROM cuisine_counts WHERE restaurant_count <= 0;
+    END IF;
+END $$
+"""
+
+BUCKET_FUNCTION = """
+CREATE FUNCTION get_posting_bucket(term text) RETURNS text LANGUAGE sql IMMUTABLE
+RETURN CASE WHEN left(term, 1) = '=' THEN term ELSE left(term, 2) END
+"""
+
+TRIGGER_FUNCTION = """
+CREATE FUNCTION update_search_tables() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    removed restaurants[];
+    added restaurants[];
+BEGIN
+    IF TG_OP = 'INSERT' THEN
+        SELECT array_agg(n::restaurants) INTO added FROM new_rows n WHERE NOT is_archived;
+    ELSIF TG_OP = 'DELETE' THEN
+        SELECT array_agg(o::restaurants) INTO removed FROM old_rows o WHERE NOT is_archived;
+    ELSE
+        SELECT array_agg(o::restaurants) FILTER (WHERE NOT o.is_archived),
+            array_agg(n::restaurants) FILTER (WHERE NOT n.is_archived)
+        INTO removed, added
+        FROM old_rows o JOIN new_rows n USING (id)
+        WHERE (o.is_archived, o.sort_name, o.name_terms, o.search_terms, o.cuisines)
+            <> (n.is_archived, n.sort_name, n.name_terms, n.search_terms, n.cuisines)
+            OR (o.certified_until, o.lat, o.lng) <> (n.certified_until, n.lat, n.lng);
+    END IF;
+    IF removed IS NOT NULL OR added IS NOT NULL THEN
+        PERFORM index_restaurants(removed, -1);
+        PERFORM index_restaurants(added, 1);
+    END IF;
+    RETURN NULL;
+END $$
+"""
+
+TRANSITION_TABLES = {
+    "insert": "NEW TABLE AS new_rows",
+    "update": "OLD TABLE AS old_rows NEW TABLE AS new_rows",
+    "delete": "OLD TABLE AS old_rows",
+}
+
 
 def upgrade() -> None:
+    for extension in ("btree_gin", "btree_gist", "cube", "fuzzystrmatch"):
+        op.execute(f"CREATE EXTENSION IF NOT EXISTS {extension}")
+    create_restaurants_table()
+    create_restaurant_indexes()
+    create_search_tables()
+    for statement in (BUCKET_FUNCTION, INDEX_FUNCTION, TRIGGER_FUNCTION):
+        op.execute(statement)
+    for event, transition_tables in TRANSITION_TABLES.items():
+        op.execute(
+            f"CREATE TRIGGER update_search_tables_on_{event} AFTER {event} ON restaurants "
+            f"REFERENCING {transition_tables} EXECUTE FUNCTION update_search_tables()"
+        )
+
+
+def create_restaurants_table() -> None:
     op.create_table(
         "restaurants",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -54,6 +149,25 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "certified_until",
+            sa.DateTime(timezone=True),
+            sa.Computed(
+                "CASE WHEN halal_type = 'certified' THEN coalesce(cert_expires_at, 'infinity') "
+                "ELSE '-infinity' END",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "position",
+            Cube(),
+            sa.Computed(
+                "cube(ARRAY[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)])",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.CheckConstraint(
             "halal_type <> 'certified' OR certifier IS NOT NULL",
             name=op.f("ck_restaurants_has_certifier"),
@@ -63,5 +177,54 @@ def upgrade() -> None:
     )
 
 
+def create_restaurant_indexes() -> None:
+    for columns, method, predicate in (
+        (["country", "search_terms"], "gin", None),
+        (["country", "position"], "gist", "NOT is_archived"),
+        (["lat", "lng", "country", "is_archived"], "btree", None),
+        (["country", "sort_name", "id", "certified_until"], "btree", None),
+        (["country"], "btree", "accepts_pre_orders"),
+        (["sort_name", "id"], "btree", None),
+        (["cert_expires_at", "id"], "btree", "cert_expires_at IS NOT NULL"),
+    ):
+        op.create_index(
+            op.f(f"ix_restaurants_{'_'.join(columns)}"),
+            "restaurants",
+            columns,
+            postgresql_using=method,
+            postgresql_where=predicate,
+        )
+
+
+def create_search_tables() -> None:
+    op.create_table(
+        "name_postings",
+        sa.Column("country", sa.Text(collation="C"), primary_key=True),
+        sa.Column("bucket", sa.Text(collation="C"), primary_key=True),
+        sa.Column("sort_name", sa.Text(collation="C"), primary_key=True),
+        sa.Column("restaurant_id", sa.Uuid(), primary_key=True),
+        sa.Column("term", sa.Text(collation="C"), primary_key=True),
+        sa.Column("certified_until", sa.DateTime(timezone=True), primary_key=True),
+    )
+    op.create_table(
+        "term_counts",
+        sa.Column("country", sa.Text(collation="C"), primary_key=True),
+        sa.Column("term", sa.Text(collation="C"), primary_key=True),
+        sa.Column("restaurant_count", sa.Integer(), nullable=False),
+        sa.Column("name_count", sa.Integer(), nullable=False),
+    )
+    op.create_index(
+        "ix_term_counts_suffix", "term_counts", ["country", sa.text('"right"(term, 2)')]
+    )
+    op.create_table(
+        "cuisine_counts",
+        sa.Column("country", sa.Text(collation="C"), primary_key=True),
+        sa.Column("cuisine", sa.Text(collation="C"), primary_key=True),
+        sa.Column("restaurant_count", sa.Integer(), nullable=False),
+    )
+
+
 def downgrade() -> None:
-    op.drop_table("restaurants")
+    op.execute("DROP FUNCTION update_search_tables, index_restaurants, get_posting_bucket CASCADE")
+    for table_name in ("cuisine_counts", "term_counts", "name_postings", "restaurants"):
+        op.drop_table(table_name)

@@ -1,6 +1,6 @@
 from dulang.core.countries import Country
 from dulang.restaurants.models import HalalType, Restaurant
-from dulang.restaurants.storage import save_restaurant
+from dulang.restaurants.storage import save_restaurant, upsert_restaurants
 from tests.fakes import START_TIME
 
 
@@ -23,3 +23,19 @@ async def create_restaurant(session, **overrides):
     await save_restaurant(session, restaurant=restaurant)
     await session.commit()
     return restaurant
+
+
+async def create_restaurants(session, *overrides):
+    """Store one restaurant for each dictionary of attributes."""
+    await upsert_restaurants(session, rows=[build_restaurant_values(**item) for item in overrides])
+    await session.commit()
+
+
+def build_certificate(expiry=None):
+    return {"halal_type": HalalType.CERTIFIED, "certifier": "MUIS", "cert_expiry": expiry}
+
+
+async def search_names(client, **parameters):
+    response = await client.get("/restaurants", params=parameters)
+    assert response.status_code == 200, response.text
+    return [item["name"] for item in response.json()["items"]]

@@ -1,0 +1,157 @@
+"""The search filters as SQL conditions.
+
+Conditions are constants with named parameters, so a statement is built once for each combination
+of filters and then reused.
+"""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    DateTime,
+    Double,
+    Integer,
+    Text,
+    and_,
+    bindparam,
+    cast,
+    false,
+    func,
+    literal_column,
+    or_,
+    select,
+    true,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
+from sqlalchemy.types import TypeEngine
+
+from dulang.core.countries import Country
+from dulang.restaurants.hours import MINUTES_PER_DAY, MINUTES_PER_WEEK
+from dulang.restaurants.models import HalalType, Restaurant
+from dulang.restaurants.search.geometry import (
+    convert_km_to_chord,
+    get_circle_bounds,
+    get_unit_vector,
+)
+from dulang.restaurants.search.schemas import Bounds, FilterParameters
+from dulang.restaurants.text import (
+    format_prefix_query,
+    get_cuisine_term,
+)
+
+Condition = ColumnElement[bool]
+Conditions = tuple[Condition, ...]
+
+# 1970-01-01 was a Thursday.
+EPOCH_MINUTE_OF_WEEK = 3 * MINUTES_PER_DAY
+UNMATCHABLE_TERM = "?"
+
+
+def bind_parameter(name: str, type_: TypeEngine[Any]) -> ColumnElement[Any]:
+    """Bind a value inside a subquery, which hides it from the planner.
+
+    The statement's structure then decides the index, whatever the statistics of the value are,
+    and PostgreSQL can reuse one plan.
+    """
+    return select(bindparam(name, type_=type_)).scalar_subquery()
+
+
+def combine_as_row_filter(conditions: Conditions) -> Condition:
+    """Combine `conditions` into one that is checked on each row and never chooses an index."""
+    return func.coalesce(and_(true(), *conditions), false())
+
+
+def match_terms(column: Any, parameter_name: str) -> Condition:
+    query = select(cast(bindparam(parameter_name, type_=Text), TSQUERY)).scalar_subquery()
+    condition: Condition = column.bool_op("@@")(query)
+    return condition
+
+
+NOW = bind_parameter("now", DateTime(timezone=True))
+SOUTH, WEST, NORTH, EAST = (
+    bind_parameter(name, Double()) for name in ("south", "west", "north", "east")
+)
+_origin = select(func.cube(bindparam("origin", type_=ARRAY(Double)))).scalar_subquery()
+DISTANCE = Restaurant.position.op("<->", return_type=Double)(_origin)
+
+_local_seconds = func.date_part(literal_column("'epoch'"), func.timezone(Restaurant.timezone, NOW))
+_local_minutes = cast(func.floor(_local_seconds / 60), BigInteger)
+_minute_of_week = cast((_local_minutes + EPOCH_MINUTE_OF_WEEK) % MINUTES_PER_WEEK, Integer)
+
+IS_LISTED = ~Restaurant.is_archived
+IS_IN_COUNTRY = Restaurant.country == bind_parameter("country", Text())
+HAS_TERMS = match_terms(Restaurant.search_terms, "search_terms")
+IS_CERTIFIED = Restaurant.certified_until > NOW
+IS_MUSLIM_FRIENDLY = Restaurant.halal_type == HalalType.MUSLIM_FRIENDLY
+IS_OPEN = Restaurant.open_minutes.bool_op("@>")(_minute_of_week)
+ACCEPTS_PRE_ORDERS = Restaurant.accepts_pre_orders.expression
+IS_IN_RADIUS = bind_parameter("max_chord", Double()) >= DISTANCE
+IS_IN_LAT_RANGE = Restaurant.lat.between(SOUTH, NORTH)
+IS_IN_LNG_RANGE = Restaurant.lng.between(WEST, EAST)
+IS_IN_WRAPPED_LNG_RANGE = or_(Restaurant.lng >= WEST, Restaurant.lng <= EAST)
+
+
+@dataclass(frozen=True)
+class SearchFilter:
+    """The filters of one search in one country."""
+
+    conditions: Conditions
+    values: dict[str, Any]
+
+
+def build_filter(
+    parameters: FilterParameters, *, words: list[str], country: Country, now: datetime
+) -> SearchFilter:
+    """`words` are those of `parameters.q`, after typo correction."""
+    conditions: list[Condition] = [IS_LISTED, IS_IN_COUNTRY]
+    values: dict[str, Any] = {"country": country, "now": now}
+
+    if bounds := _get_bounds(parameters):
+        is_wrapped = bounds.west > bounds.east
+        conditions += [IS_IN_LAT_RANGE, IS_IN_WRAPPED_LNG_RANGE if is_wrapped else IS_IN_LNG_RANGE]
+        values |= bounds.model_dump()
+    if parameters.accepts_pre_orders:
+        conditions.append(ACCEPTS_PRE_ORDERS)
+    if parameters.halal_type:
+        is_certified = parameters.halal_type is HalalType.CERTIFIED
+        conditions.append(IS_CERTIFIED if is_certified else IS_MUSLIM_FRIENDLY)
+    if parameters.q or parameters.cuisine:
+        conditions.append(HAS_TERMS)
+        values["search_terms"] = _format_search_terms(parameters, words)
+    if location := parameters.location:
+        values["origin"] = get_unit_vector(location)
+    if parameters.radius:
+        conditions.append(IS_IN_RADIUS)
+        values["max_chord"] = convert_km_to_chord(parameters.radius)
+    if parameters.open_now:
+        conditions.append(IS_OPEN)
+    return SearchFilter(tuple(conditions), values)
+
+
+def choose_index(conditions: Conditions) -> Conditions:
+    """Return `conditions` in a form that reads all matches from the most selective index."""
+    if HAS_TERMS not in set(conditions):
+        return conditions
+    return (
+        IS_IN_COUNTRY,
+        HAS_TERMS,
+        combine_as_row_filter(tuple(c for c in conditions if c is not HAS_TERMS)),
+    )
+
+
+def _get_bounds(parameters: FilterParameters) -> Bounds | None:
+    if parameters.south is None and parameters.radius and (location := parameters.location):
+        return get_circle_bounds(location, parameters.radius)
+    return parameters.viewport
+
+
+def _format_search_terms(parameters: FilterParameters, words: list[str]) -> str:
+    operands = []
+    if parameters.q:
+        operands.append(format_prefix_query(words) or UNMATCHABLE_TERM)
+    if parameters.cuisine:
+        operands.append(get_cuisine_term(parameters.cuisine))
+    return "&".join(operands)

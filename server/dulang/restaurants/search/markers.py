@@ -1,0 +1,151 @@
+"""Represents every match in a viewport as a pin or as part of a cluster."""
+
+from datetime import datetime
+from functools import lru_cache, reduce
+from typing import Any
+
+from sqlalchemy import Double, Select, bindparam, func, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from dulang.restaurants.certificates import get_halal_status
+from dulang.restaurants.models import Restaurant
+from dulang.restaurants.search import filters
+from dulang.restaurants.search.clusters import (
+    Group,
+    get_cell_size,
+    get_marker_spacing,
+    merge_groups,
+    merge_overlapping_groups,
+)
+from dulang.restaurants.search.filters import Conditions, SearchFilter, bind_parameter
+from dulang.restaurants.search.query import parse_query
+from dulang.restaurants.search.schemas import (
+    Bounds,
+    FilterParameters,
+    MapCluster,
+    MapParameters,
+    MapPin,
+    MapResponse,
+)
+from dulang.restaurants.search.statements import STATEMENT_CACHE_SIZE
+
+WORLD_CELL_SIZE = 256.0
+
+
+async def get_markers(
+    connection: AsyncConnection, *, parameters: MapParameters, now: datetime
+) -> MapResponse:
+    search_filters = await _build_filters(connection, parameters, now)
+    spacing = get_marker_spacing(Bounds.model_validate(parameters))
+    groups = await _fetch_groups(connection, search_filters, get_cell_size(spacing))
+    markers = merge_overlapping_groups(groups, spacing)
+    pin_groups = [marker for marker in markers if marker.restaurant_count == 1]
+    return MapResponse(
+        pins=await _fetch_pins(connection, search_filters, pin_groups, now) if pin_groups else [],
+        clusters=[_build_cluster(marker) for marker in markers if marker.restaurant_count > 1],
+    )
+
+
+async def get_match_bounds(
+    connection: AsyncConnection, *, parameters: FilterParameters, now: datetime
+) -> Bounds | None:
+    search_filters = await _build_filters(connection, parameters, now)
+    groups = await _fetch_groups(connection, search_filters, WORLD_CELL_SIZE)
+    return Bounds.model_validate(reduce(merge_groups, groups)) if groups else None
+
+
+async def _build_filters(
+    connection: AsyncConnection, parameters: FilterParameters, now: datetime
+) -> list[SearchFilter]:
+    query = await parse_query(connection, text=parameters.q, countries=parameters.countries)
+    return [
+        filters.build_filter(parameters, words=query.words, country=country, now=now)
+        for country in parameters.countries
+    ]
+
+
+async def _fetch_groups(
+    connection: AsyncConnection, search_filters: list[SearchFilter], cell_size: float
+) -> list[Group]:
+    groups: list[Group] = []
+    for search_filter in search_filters:
+        statement = _build_grid_statement(search_filter.conditions)
+        rows = await connection.execute(statement, search_filter.values | {"cell_size": cell_size})
+        groups += map(Group._make, rows)
+    return groups
+
+
+async def _fetch_pins(
+    connection: AsyncConnection,
+    search_filters: list[SearchFilter],
+    groups: list[Group],
+    now: datetime,
+) -> list[MapPin]:
+    edges = {
+        f"{edge}_edges": [getattr(group, edge) for group in groups] for edge in Bounds.model_fields
+    }
+    pins: list[MapPin] = []
+    for search_filter in search_filters:
+        statement = _build_pin_statement(search_filter.conditions)
+        for row in await connection.execute(statement, search_filter.values | edges):
+            halal_status = get_halal_status(row.halal_type, row.cert_expires_at, now)
+            pins.append(MapPin(halal_status=halal_status, **row._asdict()))
+    return pins
+
+
+def _build_cluster(group: Group) -> MapCluster:
+    return MapCluster(
+        count=group.restaurant_count,
+        lat=group.lat,
+        lng=group.lng,
+        bounds=Bounds.model_validate(group),
+    )
+
+
+@lru_cache(STATEMENT_CACHE_SIZE)
+def _build_grid_statement(conditions: Conditions) -> Select[Any]:
+    """Aggregate the matches into one Group for each grid cell."""
+    lat, lng = Restaurant.lat, Restaurant.lng
+    cell_size = bind_parameter("cell_size", Double())
+    return (
+        select(
+            func.count(),
+            func.avg(lat),
+            func.avg(lng),
+            func.min(lat),
+            func.min(lng),
+            func.max(lat),
+            func.max(lng),
+        )
+        .where(*filters.choose_index(conditions))
+        .group_by(func.floor(lat / cell_size), func.floor(lng / cell_size))
+    )
+
+
+@lru_cache(STATEMENT_CACHE_SIZE)
+def _build_pin_statement(conditions: Conditions) -> Select[Any]:
+    """Look up the one match inside each of the given rectangles."""
+    edges = [bindparam(f"{edge}_edges", type_=ARRAY(Double)) for edge in Bounds.model_fields]
+    bounds = func.unnest(*edges).table_valued(*Bounds.model_fields).render_derived()
+    pin = (
+        select(
+            Restaurant.id,
+            Restaurant.name,
+            Restaurant.country,
+            Restaurant.lat,
+            Restaurant.lng,
+            Restaurant.halal_type,
+            Restaurant.cert_expires_at,
+        )
+        .where(
+            filters.IS_LISTED,
+            filters.IS_IN_COUNTRY,
+            Restaurant.lat.between(bounds.c.south, bounds.c.north),
+            Restaurant.lng.between(bounds.c.west, bounds.c.east),
+            filters.combine_as_row_filter(conditions),
+        )
+        .limit(1)
+        .lateral()
+    )
+    return select(pin).join_from(bounds, pin, true())

@@ -1,0 +1,51 @@
+"""Tables derived from the restaurants that are not archived. Triggers keep them current."""
+
+import uuid
+from datetime import datetime
+from typing import Annotated
+
+from sqlalchemy import Index, Text, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from dulang.core.database import Base
+
+# In the C collation a prefix is a contiguous index range, and SQL sorts as Python does.
+TextKey = Annotated[str, mapped_column(Text(collation="C"), primary_key=True)]
+
+
+class NamePosting(Base):
+    """One term of one restaurant's names.
+
+    The primary key lists a bucket's restaurants in name order, so the first page for a frequent
+    word or prefix needs no sort. The trailing key columns are compared inside the index.
+    """
+
+    __tablename__ = "name_postings"
+
+    country: Mapped[TextKey]
+    # The SQL function get_posting_bucket: a word's first two characters, or a whole exact name.
+    bucket: Mapped[TextKey]
+    sort_name: Mapped[TextKey]
+    restaurant_id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
+    term: Mapped[TextKey]
+    certified_until: Mapped[datetime] = mapped_column(primary_key=True)
+
+
+class TermCount(Base):
+    """How many restaurants have a term in any field, and in a name."""
+
+    __tablename__ = "term_counts"
+    __table_args__ = (Index("ix_term_counts_suffix", "country", text('"right"(term, 2)')),)
+
+    country: Mapped[TextKey]
+    term: Mapped[TextKey]
+    restaurant_count: Mapped[int]
+    name_count: Mapped[int]
+
+
+class CuisineCount(Base):
+    __tablename__ = "cuisine_counts"
+
+    country: Mapped[TextKey]
+    cuisine: Mapped[TextKey]
+    restaurant_count: Mapped[int]

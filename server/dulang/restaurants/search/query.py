@@ -1,0 +1,137 @@
+"""Turns the user's text into terms, with their frequencies and with typos corrected."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Text,
+    and_,
+    any_,
+    bindparam,
+    case,
+    func,
+    literal_column,
+    select,
+    true,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from dulang.core.countries import Country
+from dulang.restaurants.search.models import TermCount
+from dulang.restaurants.text import get_all_query_terms, split_words
+
+MIN_LENGTH_FOR_ONE_TYPO = 4
+MIN_LENGTH_FOR_TWO_TYPOS = 7
+LAST_CHARACTER = "\U0010ffff"
+
+
+@dataclass(frozen=True)
+class TermFrequency:
+    term: str
+    # The restaurants whose name has the term as a whole word, and as a prefix.
+    word_count: int
+    prefix_count: int
+    has_matches: bool
+
+
+@dataclass(frozen=True)
+class TextQuery:
+    words: list[str]
+    frequencies: list[TermFrequency]
+    is_corrected: bool = False
+
+
+def _has_prefix(prefix: ColumnElement[Any]) -> ColumnElement[bool]:
+    return and_(
+        TermCount.country == any_(bindparam("countries", type_=ARRAY(Text))),
+        TermCount.term.between(prefix, prefix.concat(LAST_CHARACTER)),
+    )
+
+
+_query_term = (
+    func.unnest(bindparam("terms", type_=ARRAY(Text)), type_=Text)
+    .table_valued("term")
+    .render_derived()
+)
+_counts = (
+    select(
+        func.coalesce(
+            func.sum(TermCount.name_count).filter(TermCount.term == _query_term.c.term), 0
+        ),
+        func.coalesce(func.sum(TermCount.name_count), 0),
+        func.count() > 0,
+    )
+    .where(_has_prefix(_query_term.c.term))
+    .lateral()
+)
+FREQUENCY_STATEMENT = select(_query_term, _counts).join_from(_query_term, _counts, true())
+
+_word = bindparam("word", type_=Text)
+_max_distance = bindparam("max_distance", type_=Integer)
+_distance = case(
+    (TermCount.term == any_(bindparam("transpositions", type_=ARRAY(Text))), 1),
+    else_=func.levenshtein_less_equal(TermCount.term, _word, _max_distance),
+)
+_has_suffix = and_(
+    TermCount.country == any_(bindparam("countries", type_=ARRAY(Text))),
+    func.right(TermCount.term, literal_column("2")) == func.right(_word, 2),
+)
+CORRECTION_STATEMENT = (
+    select(TermCount.term)
+    .where(
+        # One typo leaves either the start or the end of a word intact.
+        _has_prefix(func.left(_word, 1, type_=Text)) | _has_suffix,
+        _distance <= _max_distance,
+    )
+    .order_by(_distance, TermCount.restaurant_count.desc(), TermCount.term)
+    .limit(1)
+)
+
+
+async def parse_query(
+    connection: AsyncConnection, *, text: str, countries: Sequence[Country]
+) -> TextQuery:
+    """Split `text` into words, and correct each word that matches nothing in `countries`."""
+    words = split_words(text)
+    frequencies = await _fetch_frequencies(connection, words, countries)
+    unmatched_terms = {frequency.term for frequency in frequencies if not frequency.has_matches}
+    corrected_words = [
+        await _correct_word(connection, word, countries) if word in unmatched_terms else word
+        for word in words
+    ]
+    if corrected_words == words:
+        return TextQuery(words, frequencies)
+    frequencies = await _fetch_frequencies(connection, corrected_words, countries)
+    return TextQuery(corrected_words, frequencies, is_corrected=True)
+
+
+async def _fetch_frequencies(
+    connection: AsyncConnection, words: list[str], countries: Sequence[Country]
+) -> list[TermFrequency]:
+    if not words:
+        return []
+    values = {"terms": get_all_query_terms(words), "countries": countries}
+    return [TermFrequency(*row) for row in await connection.execute(FREQUENCY_STATEMENT, values)]
+
+
+async def _correct_word(
+    connection: AsyncConnection, word: str, countries: Sequence[Country]
+) -> str:
+    """Return the most similar term, the most frequent among equals, or else `word`."""
+    if len(word) < MIN_LENGTH_FOR_ONE_TYPO or not word.isalpha():
+        return word
+    values = {
+        "word": word,
+        "countries": countries,
+        "max_distance": 1 if len(word) < MIN_LENGTH_FOR_TWO_TYPOS else 2,
+        # Levenshtein distance counts two swapped letters as two edits.
+        "transpositions": [
+            word[:index] + word[index + 1] + word[index] + word[index + 2 :]
+            for index in range(len(word) - 1)
+        ],
+    }
+    return await connection.scalar(CORRECTION_STATEMENT, values) or word

@@ -1,0 +1,174 @@
+"""Fetches one page of restaurants, in distance or relevance order."""
+
+import uuid
+from collections.abc import Iterator
+from datetime import datetime
+from typing import Any, NamedTuple
+
+from sqlalchemy import Row
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from dulang.core.pagination import decode_cursor, encode_cursor
+from dulang.restaurants.models import HalalType
+from dulang.restaurants.schemas import RestaurantResponse
+from dulang.restaurants.search import statements
+from dulang.restaurants.search.filters import SearchFilter, build_filter
+from dulang.restaurants.search.geometry import convert_chord_to_km
+from dulang.restaurants.search.query import LAST_CHARACTER, TextQuery, parse_query
+from dulang.restaurants.search.schemas import RestaurantPage, RestaurantSearchParameters
+from dulang.restaurants.search.statements import MAX_COUNT, Ordering, Tier, get_rank
+from dulang.restaurants.text import (
+    format_prefix_query,
+    get_all_query_terms,
+    get_exact_name_term,
+    is_cjk_word,
+)
+
+ResultRow = Row[*tuple[Any, ...]]
+TermRange = tuple[str, str]
+
+
+class SortKey(NamedTuple):
+    last_score: float
+    last_name: str = ""
+    last_id: uuid.UUID = uuid.UUID(int=0)
+
+
+FIRST_KEY = SortKey(-1)
+
+
+async def search_restaurants(
+    connection: AsyncConnection, *, parameters: RestaurantSearchParameters, now: datetime
+) -> RestaurantPage:
+    last_key = FIRST_KEY
+    if parameters.cursor:
+        last_key = SortKey(*decode_cursor(parameters.cursor, (float, str, uuid.UUID)))
+    query = await parse_query(connection, text=parameters.q, countries=parameters.countries)
+
+    rows: list[ResultRow] = []
+    total_count = 0
+    for country in parameters.countries:
+        search_filter = build_filter(parameters, words=query.words, country=country, now=now)
+        search = _CountrySearch(connection, parameters, query, search_filter, last_key)
+        country_rows, match_count = await search.fetch_rows()
+        rows += country_rows
+        total_count += match_count
+
+    rows.sort(key=_get_sort_key)
+    page_rows = rows[: parameters.limit]
+    has_next_page = len(rows) > parameters.limit
+    return RestaurantPage(
+        items=[_build_item(row, parameters, now) for row in page_rows],
+        next_cursor=encode_cursor(_get_sort_key(page_rows[-1])) if has_next_page else None,
+        total_count=min(total_count, MAX_COUNT),
+        is_total_count_capped=total_count > MAX_COUNT,
+        corrected_query=" ".join(query.words) if query.is_corrected else None,
+    )
+
+
+class _CountrySearch:
+    """Sorts the matches if they are few, and otherwise reads an index that is already sorted."""
+
+    def __init__(
+        self,
+        connection: AsyncConnection,
+        parameters: RestaurantSearchParameters,
+        query: TextQuery,
+        search_filter: SearchFilter,
+        last_key: SortKey,
+    ) -> None:
+        self._connection = connection
+        self._query = query
+        self._conditions = search_filter.conditions
+        self._values = search_filter.values | _get_tier_values(query.words) | last_key._asdict()
+        self._last_key = last_key
+        self._halal_type = parameters.halal_type
+        # One extra row shows whether there is a next page.
+        self._limit = parameters.limit + 1
+        self._ordering = Ordering.RELEVANCE if query.words else Ordering.NAME
+        if parameters.lat is not None:
+            self._ordering = Ordering.DISTANCE
+
+    async def fetch_rows(self) -> tuple[list[ResultRow], int]:
+        """Return the rows after the cursor, and the match count up to MAX_COUNT + 1."""
+        statement = statements.build_sorting_statement(
+            self._conditions, self._ordering, self._limit
+        )
+        rows = list(await self._connection.execute(statement, self._values))
+        match_count = rows[0].match_count
+        if match_count <= MAX_COUNT:
+            return [row for row in rows if row.id is not None], match_count
+        if self._ordering is Ordering.DISTANCE:
+            statement = statements.build_nearest_statement(self._conditions, self._limit)
+            return list(await self._connection.execute(statement, self._values)), match_count
+        return await self._scan_ranks(), match_count
+
+    async def _scan_ranks(self) -> list[ResultRow]:
+        rows: list[ResultRow] = []
+        for tier, term_range in _iterate_tiers(self._query):
+            for is_certified in self._get_certificate_states():
+                rank = get_rank(tier, is_certified=is_certified)
+                if rank >= self._last_key.last_score and len(rows) < self._limit:
+                    rows += await self._scan_rank(rank, term_range, is_certified)
+        return rows
+
+    async def _scan_rank(
+        self, rank: int, term_range: TermRange | None, is_certified: bool
+    ) -> list[ResultRow]:
+        values = self._values | max(self._last_key, SortKey(rank))._asdict()
+        if term_range:
+            values["first_term"], values["last_term"] = term_range
+            statement = statements.build_posting_scan_statement(
+                self._conditions, is_certified, self._limit
+            )
+        else:
+            statement = statements.build_name_scan_statement(
+                self._conditions, self._ordering, is_certified, self._limit
+            )
+        return list(await self._connection.execute(statement, values))
+
+    def _get_certificate_states(self) -> list[bool]:
+        return [self._halal_type is HalalType.CERTIFIED] if self._halal_type else [True, False]
+
+
+def _iterate_tiers(query: TextQuery) -> Iterator[tuple[Tier, TermRange | None]]:
+    """Yield each tier that can have matches, with the rarest name terms that cover it, if any."""
+    if query.words:
+        rarest = min(query.frequencies, key=lambda frequency: frequency.word_count)
+        if rarest.word_count:
+            exact_name = get_exact_name_term(query.words)
+            yield Tier.EXACT_NAME, (exact_name, exact_name)
+            yield Tier.NAME_WORDS, (rarest.term, rarest.term)
+
+        rarest = min(query.frequencies, key=lambda frequency: frequency.prefix_count)
+        has_longer_words = any(
+            frequency.prefix_count > frequency.word_count and not is_cjk_word(frequency.term)
+            for frequency in query.frequencies
+        )
+        if rarest.prefix_count and has_longer_words:
+            # The words that start with a single letter are spread over many buckets.
+            term_range = (rarest.term, rarest.term + LAST_CHARACTER)
+            yield Tier.NAME_PREFIXES, term_range if len(rarest.term) > 1 else None
+    yield Tier.OTHER_FIELDS, None
+
+
+def _get_tier_values(words: list[str]) -> dict[str, str]:
+    terms = get_all_query_terms(words)
+    return {
+        "exact_name": "&".join([get_exact_name_term(words), *terms]),
+        "name_words": "&".join(terms),
+        "name_prefixes": format_prefix_query(words),
+    }
+
+
+def _get_sort_key(row: ResultRow) -> SortKey:
+    return SortKey(row.score, row.sort_name, row.id)
+
+
+def _build_item(
+    row: ResultRow, parameters: RestaurantSearchParameters, now: datetime
+) -> RestaurantResponse:
+    columns = row._asdict()
+    if parameters.lat is not None:
+        columns["distance_km"] = round(convert_chord_to_km(row.score), 3)
+    return RestaurantResponse.from_columns(columns, now)

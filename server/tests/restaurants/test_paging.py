@@ -1,0 +1,126 @@
+"""More than MAX_COUNT matches are read from sorted indexes, and fewer are sorted."""
+
+import itertools
+import uuid
+from datetime import date
+
+import pytest
+
+from dulang.restaurants.search.statements import MAX_COUNT
+from dulang.restaurants.storage import save_restaurant
+from tests.restaurants.builders import (
+    build_certificate,
+    create_restaurant,
+    create_restaurants,
+    search_names,
+)
+
+# The names in relevance order for the queries below.
+TIER_NAMES = [["Nasi Ayam"], ["Ayam Nasi", "Warung Nasi Ayam"], ["Nasihah Nasir Ayam"], ["A Stall"]]
+CERTIFICATES = [build_certificate(), build_certificate(date(2020, 1, 1)), {}]
+
+
+async def create_directory(session, count):
+    """Store restaurants with many ties in name, status and position."""
+    combinations = itertools.product(itertools.chain(*TIER_NAMES), CERTIFICATES)
+    rows = [
+        {
+            "id": uuid.uuid4(),
+            "name": name,
+            "address": "Jalan Nasi Ayam",
+            "lat": 1.3 + index % 7 / 100,
+        }
+        | certificate
+        for index, (name, certificate) in zip(range(count), itertools.cycle(combinations))
+    ]
+    await create_restaurants(session, *rows)
+    return rows
+
+
+async def fetch_all_ids(client, **parameters):
+    ids = []
+    parameters |= {"country": "SG", "limit": 47}
+    while True:
+        body = (await client.get("/restaurants", params=parameters)).json()
+        ids += [uuid.UUID(item["id"]) for item in body["items"]]
+        if body["nextCursor"] is None:
+            return ids
+        parameters["cursor"] = body["nextCursor"]
+
+
+def is_certified(row):
+    return "certifier" in row and row["cert_expiry"] is None
+
+
+def sort_ids(rows, get_score):
+    return [
+        row["id"] for row in sorted(rows, key=lambda row: (get_score(row), row["name"], row["id"]))
+    ]
+
+
+@pytest.mark.parametrize("count", [100, MAX_COUNT + 1])
+@pytest.mark.parametrize(
+    ("query", "tiers"),
+    [
+        ("nasi ayam", [0, 1, 2, 3]),
+        ("nasi", [1, 1, 2, 3]),
+        ("na", [2, 2, 2, 3]),
+        ("n", [2, 2, 2, 3]),
+        ("jalan", [3, 3, 3, 3]),
+        ("", [3, 3, 3, 3]),
+    ],
+)
+async def test_pages_follow_the_relevance_order(client, session, count, query, tiers):
+    rows = await create_directory(session, count)
+    tier_by_name = {
+        name: tier for tier, names in zip(tiers, TIER_NAMES, strict=True) for name in names
+    }
+
+    expected_ids = sort_ids(rows, lambda row: (tier_by_name[row["name"]], not is_certified(row)))
+    assert await fetch_all_ids(client, q=query) == expected_ids
+
+
+@pytest.mark.parametrize("count", [100, MAX_COUNT + 1])
+async def test_pages_follow_the_distance_order(client, session, count):
+    rows = await create_directory(session, count)
+
+    expected_ids = sort_ids(rows, lambda row: row["lat"])
+    assert await fetch_all_ids(client, q="nasi", lat=1.2, lng=103.859) == expected_ids
+
+
+async def test_filter_applies_to_a_frequent_word(client, session):
+    rows = await create_directory(session, 3 * MAX_COUNT + 3)
+
+    ids = await fetch_all_ids(client, q="nasi", halalType="muslim_friendly")
+
+    assert sorted(ids) == sorted(row["id"] for row in rows if "certifier" not in row)
+
+
+async def test_edit_changes_the_order_for_a_frequent_word(client, session):
+    await create_directory(session, MAX_COUNT + 1)
+    restaurant = await create_restaurant(session, name="Zam Nasi")
+    restaurant.name = "Abang Nasi"
+    restaurant.halal_type, restaurant.certifier = "certified", "MUIS"
+    await save_restaurant(session, restaurant=restaurant)
+    await session.commit()
+
+    assert await search_names(client, q="nasi", limit=2) == ["Abang Nasi", "Ayam Nasi"]
+
+
+async def test_pages_merge_the_countries(client, session):
+    await create_restaurants(
+        session, {"name": "B"}, {"name": "A", "country": "US"}, {"name": "C", "country": "MY"}
+    )
+
+    cursor = (await client.get("/restaurants", params={"limit": 1})).json()["nextCursor"]
+
+    assert await search_names(client, cursor=cursor) == ["B", "C"]
+
+
+@pytest.mark.parametrize(("count", "is_capped"), [(MAX_COUNT, False), (MAX_COUNT + 1, True)])
+async def test_total_count_is_capped(client, session, count, is_capped):
+    await create_directory(session, count)
+
+    body = (await client.get("/restaurants")).json()
+
+    assert (body["totalCount"], body["isTotalCountCapped"]) == (MAX_COUNT, is_capped)
