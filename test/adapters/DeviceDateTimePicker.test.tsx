@@ -13,6 +13,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
+// The root layout loads the icon font; without it, each icon would load the font and re-render.
+jest.mock('expo-font', () => ({ isLoaded: () => true }));
+
 const isIos = Platform.OS === 'ios';
 const onConfirm = jest.fn();
 const onClose = jest.fn();
