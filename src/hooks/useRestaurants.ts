@@ -1,0 +1,124 @@
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { MapRegion } from '@/adapters/map/map';
+import { flattenPages, useCursorQuery, type CursorQueryResult } from '@/hooks/useCursorQuery';
+import { PUBLIC_PERSISTENCE } from '@/services/api/queryPersistence';
+import type { Schemas } from '@/services/api/types';
+import {
+  fetchCuisines,
+  fetchMapMarkers,
+  fetchMatchBounds,
+  fetchRestaurant,
+  searchRestaurants,
+  type Restaurant,
+  type RestaurantPage,
+  type SearchParameters,
+} from '@/services/restaurants';
+import { useIsHydrated } from '@/stores/persistence';
+import {
+  mergeSnapshots,
+  useRestaurantCacheStore,
+  type RestaurantSnapshot,
+} from '@/stores/restaurantCacheStore';
+import { useSavedRestaurantsStore } from '@/stores/savedRestaurantsStore';
+import type { CountryCode } from '@/utils/countries';
+
+/** The prefix of every public restaurant query. Invalidate it after an edit. */
+export const RESTAURANTS_QUERY_KEY = ['restaurants'] as const;
+
+const SEARCH_QUERY_KEY = [...RESTAURANTS_QUERY_KEY, 'search'];
+const SEARCH_STALE_TIME_MS = 30_000;
+const CUISINES_STALE_TIME_MS = 60 * 60_000;
+
+/** The newest copy of a restaurant among the loaded lists and the device's stores. */
+function findSnapshot(queryClient: QueryClient, id: string): RestaurantSnapshot | undefined {
+  const listed = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: SEARCH_QUERY_KEY })
+    .flatMap(({ state }) =>
+      flattenPages(state.data as InfiniteData<RestaurantPage> | undefined).map((restaurant) => ({
+        restaurant,
+        fetchedAt: state.dataUpdatedAt,
+      }))
+    );
+  const { results, opened } = useRestaurantCacheStore.getState();
+  const { saved } = useSavedRestaurantsStore.getState();
+  return mergeSnapshots(listed, results, opened, saved).find(
+    ({ restaurant }) => restaurant.id === id
+  );
+}
+
+/** One restaurant. It starts with a copy from a list or from the device, and refetches it. */
+export function useRestaurant(id: string, staleTime = 0): UseQueryResult<Restaurant> {
+  const queryClient = useQueryClient();
+  // At a cold start, the render that follows hydration supplies `initialData`.
+  useIsHydrated(useRestaurantCacheStore);
+  useIsHydrated(useSavedRestaurantsStore);
+
+  const query = useQuery({
+    queryKey: [...RESTAURANTS_QUERY_KEY, 'detail', id],
+    queryFn: ({ signal }) => fetchRestaurant(id, signal),
+    initialData: () => findSnapshot(queryClient, id)?.restaurant,
+    initialDataUpdatedAt: () => findSnapshot(queryClient, id)?.fetchedAt,
+    staleTime,
+  });
+
+  const { data: restaurant, dataUpdatedAt: fetchedAt } = query;
+  useEffect(() => {
+    if (restaurant) useSavedRestaurantsStore.getState().updateSaved([{ restaurant, fetchedAt }]);
+  }, [restaurant, fetchedAt]);
+
+  return query;
+}
+
+/** While a new search loads, the result of the previous one is its placeholder data. */
+export function useRestaurantPages(
+  parameters: SearchParameters & Partial<MapRegion>
+): CursorQueryResult<RestaurantPage> {
+  return useCursorQuery({
+    queryKey: [...SEARCH_QUERY_KEY, parameters],
+    fetchPage: ({ cursor, signal }) => searchRestaurants({ ...parameters, cursor }, signal),
+    placeholderData: keepPreviousData,
+    staleTime: SEARCH_STALE_TIME_MS,
+  });
+}
+
+export function useMapMarkers(
+  parameters: SearchParameters & MapRegion,
+  enabled: boolean
+): UseQueryResult<Schemas['MapResponse']> {
+  return useQuery({
+    queryKey: [...RESTAURANTS_QUERY_KEY, 'map', parameters],
+    queryFn: ({ signal }) => fetchMapMarkers(parameters, signal),
+    placeholderData: keepPreviousData,
+    enabled,
+  });
+}
+
+export function useMatchBounds(
+  parameters: SearchParameters,
+  enabled: boolean
+): UseQueryResult<Schemas['MatchBoundsResponse']> {
+  return useQuery({
+    queryKey: [...RESTAURANTS_QUERY_KEY, 'bounds', parameters],
+    queryFn: ({ signal }) => fetchMatchBounds(parameters, signal),
+    enabled,
+  });
+}
+
+export function useCuisines(country: CountryCode): UseQueryResult<Schemas['CuisineListResponse']> {
+  return useQuery({
+    queryKey: [...RESTAURANTS_QUERY_KEY, 'cuisines', country],
+    queryFn: ({ signal }) => fetchCuisines(country, signal),
+    staleTime: CUISINES_STALE_TIME_MS,
+    ...PUBLIC_PERSISTENCE,
+  });
+}
