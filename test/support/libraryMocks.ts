@@ -46,3 +46,6 @@ jest.mock('zustand', () => {
       initializer ? createRecordedStore(initializer) : createRecordedStore,
   };
 });
+
+// An icon otherwise loads its font asynchronously, and updates after the test has ended.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));

@@ -19,6 +19,8 @@ interface ListRowProps {
   iconTone?: ForegroundTone;
   /** Static content before the text, such as a Thumbnail or a quantity. */
   leading?: ReactNode;
+  /** Static content before the chevron, such as a Badge. */
+  accessory?: ReactNode;
   /** Content at the end. It is outside the pressable area, so it may be a control. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -48,6 +50,7 @@ export function ListRow({
   icon,
   iconTone,
   leading,
+  accessory,
   trailing,
   onPress,
   destructive = false,
@@ -91,6 +94,7 @@ export function ListRow({
         {children}
       </View>
       {!isValueStacked && valueText}
+      {accessory}
       {selected && <Icon name="checkmark" size={22} />}
       {chevron && <Icon name={getChevronIcon(expanded)} size={18} />}
     </>

@@ -1,0 +1,55 @@
+import type { HistoryEntry } from '@/services/staff';
+import { formatDate } from '@/utils/dates';
+
+type FieldChange = HistoryEntry['changes'][number];
+
+const FIELD_LABELS: Record<string, string> = {
+  halal_type: 'Halal status',
+  status: 'Halal status',
+  certifier: 'Certifier',
+  certificate_number: 'Certificate number',
+  cert_expiry: 'Certificate expiry',
+  muslim_owned: 'Muslim-owned',
+  serves_alcohol: 'Serves alcohol',
+  whole_menu_halal: 'Whole menu Halal',
+  role: 'Role',
+  partner_restaurant: 'Restaurant',
+};
+
+const ENUM_FIELDS = ['halal_type', 'status', 'role'];
+
+const ENUM_LABELS: Record<string, string> = {
+  certified: 'Halal certified',
+  muslim_friendly: 'Muslim-friendly',
+  likely_halal: 'Likely Halal',
+  doubtful: 'Doubtful',
+  likely_not_halal: 'Likely not Halal',
+  unknown: 'Unknown',
+  customer: 'Customer',
+  partner: 'Partner',
+  staff: 'Staff',
+};
+
+const SOURCE_LABELS: Record<HistoryEntry['source'], string> = {
+  app: 'A deleted account',
+  import: 'File import',
+  command: 'Server operator',
+};
+
+export function getAuthorLabel({ author, source }: HistoryEntry): string {
+  if (!author) return SOURCE_LABELS[source];
+  return author.displayName ? `${author.displayName} (${author.email})` : author.email;
+}
+
+/** "Certifier: not set → MUIS" */
+export function describeFieldChange({ field, oldValue, newValue }: FieldChange): string {
+  const label = FIELD_LABELS[field] ?? field;
+  return `${label}: ${formatValue(field, oldValue)} → ${formatValue(field, newValue)}`;
+}
+
+function formatValue(field: string, value: FieldChange['newValue']): string {
+  if (value === null) return 'not set';
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (field === 'cert_expiry') return formatDate(value);
+  return ENUM_FIELDS.includes(field) ? (ENUM_LABELS[value] ?? value) : value;
+}
