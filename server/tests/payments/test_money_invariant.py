@@ -43,14 +43,18 @@ class MoneyMachine(RuleBasedStateMachine):
     def run(self, coroutine):
         return asyncio.run_coroutine_threadsafe(coroutine, self.loop).result()
 
-    @initialize(target=intents, qty=st.integers(1, 3), is_paid=st.booleans())
-    def create_order(self, qty, is_paid):
+    @initialize(
+        target=intents, qty=st.integers(1, 3), start=st.sampled_from(["paid", "unpaid", "overdue"])
+    )
+    def create_order(self, qty, start):
         pickup_at = self.clock.now.replace(minute=0) + timedelta(hours=2)
         lines = [self.api.build_line(qty=qty)]
         self.order = self.run(self.api.create_order(items=lines, pickupAt=pickup_at.isoformat()))
         intent = self.run(self.api.create_intent(self.order))
-        if is_paid:
+        if start == "paid":
             self.report_success(intent, 0)
+        elif start == "overdue":
+            self.advance_time(minutes=10, are_jobs_run=True, is_failing=False)
         return intent
 
     @rule(target=intents, intent=intents)
