@@ -5,8 +5,6 @@ from collections.abc import Iterable, Iterator
 from datetime import datetime
 
 from pydantic import ValidationError
-from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dulang.core.errors import FieldValueError
@@ -14,9 +12,9 @@ from dulang.history.models import ChangeSource, RecordType
 from dulang.history.service import ChangeOrigin, RecordChange, record_changes
 from dulang.ingredients.splitting import split_ingredients
 from dulang.products.barcodes import compute_check_digit, normalize_barcode
+from dulang.products.bulk import insert_new_products, lock_products
 from dulang.products.models import Product, ProductStatus
 from dulang.products.schemas import ProductImportFields
-from dulang.products.search import compute_search_columns
 from dulang.products.service import update_product
 from dulang.tabular.cells import quote_value
 from dulang.tabular.reader import TableColumns, TableRow
@@ -97,9 +95,8 @@ async def _import_batch(
     should_overwrite: bool,
     now: datetime,
 ) -> None:
-    statement = select(Product).where(Product.barcode.in_(rows)).with_for_update(key_share=True)
-    stored_products = {product.barcode: product for product in await session.scalars(statement)}
-    new_rows = []
+    stored_products = await lock_products(session, barcodes=list(rows))
+    new_rows: dict[str, ProductImportFields] = {}
     changes = []
     for barcode, row in rows.items():
         product = stored_products.get(barcode)
@@ -107,20 +104,16 @@ async def _import_batch(
         if fields is None:
             continue
         if product is None:
-            search_columns = compute_search_columns(name=fields.name, brand=fields.brand)
-            new_rows.append({"barcode": barcode, "updated_at": now} | dict(fields) | search_columns)
+            new_rows[barcode] = fields
             report.created_count += 1
-        elif all(getattr(product, name) == value for name, value in fields):
+        elif all(getattr(product, name) == value for name, value in fields.model_dump().items()):
             report.unchanged_count += 1
         elif product.is_edited_in_app and not should_overwrite:
             report.skip_edited_row(row.line_number)
         else:
             changes.append(_apply_row(product, fields, row.line_number, report, now))
 
-    connection = await session.connection()
-    if new_rows:
-        # A product that staff created since the SELECT takes precedence.
-        await connection.execute(insert(Product).on_conflict_do_nothing(), new_rows)
+    await insert_new_products(session, fields_by_barcode=new_rows, now=now)
     await record_changes(
         session,
         record_type=RecordType.PRODUCT,
@@ -144,7 +137,8 @@ def _validate_row(
         return ProductImportFields.model_validate(values, by_alias=False, by_name=True)
     except ValidationError as error:
         for item in error.errors():
-            report.reject_row(row.line_number, COLUMN_BY_FIELD[str(item["loc"][0])], item["msg"])
+            reason = "required for a new product" if item["type"] == "missing" else item["msg"]
+            report.reject_row(row.line_number, COLUMN_BY_FIELD[str(item["loc"][0])], reason)
         return None
 
 
@@ -155,7 +149,7 @@ def _apply_row(
     report: ImportReport,
     now: datetime,
 ) -> RecordChange:
-    values = dict(fields)
+    values = fields.model_dump()
     if product.is_edited_in_app and _has_changed_ingredients(product, fields):
         values |= UNREVIEWED_VALUES
         reason = f"the ingredients changed, so the review with status={product.status} was removed"

@@ -69,7 +69,7 @@ async def test_blank_cell_keeps_the_stored_value(client, session, run_import):
         ("8.88E+12,Tea,,", "column 'barcode': a spreadsheet rounded the barcode to '8.88E+12'"),
         ("36000291452,Tea,,", "column 'barcode': a spreadsheet probably removed the leading zeros"),
         ("0000096385074,Tea,,", "column 'barcode': '0000096385074' is the same product as line 2"),
-        (f"{BARCODE},,Ceria,", "column 'name': Field required"),
+        (f"{BARCODE},,Ceria,", "column 'name': required for a new product"),
         (f"{BARCODE},Tea,,{'x' * 10_001}", "column 'ingredients': String should have at most"),
     ],
     ids=["check-digit", "blank", "rounded", "shortened", "repeated", "no-name", "too-long"],
