@@ -15,6 +15,19 @@ PUBLIC_ROUTES = {
     "GET /photos/{photo_id}",
     "POST /auth/request-code",
     "POST /auth/verify",
+    "GET /restaurants",
+    "GET /restaurants/bounds",
+    "GET /restaurants/cuisines",
+    "GET /restaurants/map",
+    "GET /restaurants/nearest-country",
+    "GET /restaurants/{restaurant_id}",
+    "GET /restaurants/{restaurant_id}/menu",
+    "GET /restaurants/{restaurant_id}/pickup-slots",
+    "GET /products/{barcode}",
+    "POST /ingredients/check",
+    "GET /offerings",
+    "POST /reports",
+    "POST /payments/webhook",
 }
 
 ROUTES = [
