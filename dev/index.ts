@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { registerApp, type AppDependencies } from '@/registerApp';
 import { subscribeToConnectivity } from '@/services/api/connectivity';
 
+import { createFakePaymentGateway, promptWithAlert } from './adapters/fakePaymentGateway';
 import { subscribeToBrowserConnectivity } from './browserConnectivity';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Each platform crashes when it evaluates the other's adapters. */
@@ -25,7 +26,10 @@ function createPhoneDependencies(): AppDependencies {
   // The API runs on the computer that serves the bundle.
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
   return {
-    adapters: require('@/adapters/deviceAdapters').deviceAdapters,
+    adapters: {
+      ...require('@/adapters/deviceAdapters').deviceAdapters,
+      paymentGateway: createFakePaymentGateway(promptWithAlert),
+    },
     apiUrl: `http://${hostname}:${API_PORT}`,
     subscribeToConnectivity,
   };

@@ -8,6 +8,7 @@ import { browserHaptics } from './browserHaptics';
 import { browserLocation } from './browserLocation';
 import { browserPhotoStorage } from './browserPhotoStorage';
 import { browserSecureStorage } from './browserSecureStorage';
+import { createFakePaymentGateway, promptWithDialog } from './fakePaymentGateway';
 import { BrowserMapView } from './map/BrowserMapView';
 
 export const browserAdapters: Adapters = {
@@ -15,6 +16,7 @@ export const browserAdapters: Adapters = {
   externalApps: browserExternalApps,
   haptics: browserHaptics,
   location: browserLocation,
+  paymentGateway: createFakePaymentGateway(promptWithDialog),
   // In a browser, expo-image-picker opens a file chooser and the compression runs on a canvas.
   photoPicker: createPhotoPicker(browserPhotoStorage),
   photoStorage: browserPhotoStorage,

@@ -12,6 +12,7 @@ import type { ExternalApps } from '@/adapters/externalApps/externalApps';
 import type { HapticsAdapter } from '@/adapters/haptics/haptics';
 import type { LocationAdapter } from '@/adapters/location/location';
 import type { MapViewProps } from '@/adapters/map/map';
+import type { PaymentGateway } from '@/adapters/payments/paymentGateway';
 import type { PhotoPicker, PhotoStorage } from '@/adapters/photos/photos';
 import type { SecureStorage } from '@/adapters/secureStorage/secureStorage';
 
@@ -21,6 +22,7 @@ export interface Adapters {
   externalApps: ExternalApps;
   haptics: HapticsAdapter;
   location: LocationAdapter;
+  paymentGateway: PaymentGateway;
   photoPicker: PhotoPicker;
   photoStorage: PhotoStorage;
   secureStorage: SecureStorage;

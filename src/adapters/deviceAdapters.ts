@@ -5,6 +5,7 @@ import { deviceExternalApps } from '@/adapters/externalApps/deviceExternalApps';
 import { deviceHaptics } from '@/adapters/haptics/deviceHaptics';
 import { deviceLocation } from '@/adapters/location/deviceLocation';
 import { DeviceMapView } from '@/adapters/map/DeviceMapView';
+import { hostedPaymentGateway } from '@/adapters/payments/hostedPaymentGateway';
 import { createPhotoPicker } from '@/adapters/photos/createPhotoPicker';
 import { devicePhotoStorage } from '@/adapters/photos/devicePhotoStorage';
 import { deviceSecureStorage } from '@/adapters/secureStorage/deviceSecureStorage';
@@ -14,6 +15,7 @@ export const deviceAdapters: Adapters = {
   externalApps: deviceExternalApps,
   haptics: deviceHaptics,
   location: deviceLocation,
+  paymentGateway: hostedPaymentGateway,
   photoPicker: createPhotoPicker(devicePhotoStorage),
   photoStorage: devicePhotoStorage,
   secureStorage: deviceSecureStorage,

@@ -7,6 +7,7 @@ import type { Destination, SharedFile } from '@/adapters/externalApps/externalAp
 import type { PositionResult } from '@/adapters/location/location';
 import type { MapRegion, MapViewProps } from '@/adapters/map/map';
 import type { PermissionState } from '@/adapters/permission/permission';
+import { createPaymentIntent, type PaymentIntent } from '@/services/payments';
 
 function createFakeSecureStorage() {
   const values = new Map<string, string>();
@@ -105,6 +106,11 @@ export function createFakeAdapters() {
         status: 'found',
         coordinate: { lat: 1.3021, lng: 103.859 },
       })),
+    },
+    // A test decides the outcome by changing the server's reply, in `confirm` or later.
+    paymentGateway: {
+      createIntent: jest.fn(createPaymentIntent),
+      confirm: jest.fn(async (_intent: PaymentIntent, _signal: AbortSignal) => {}),
     },
     photoPicker: {
       takePhoto: jest.fn(createPhotoUris),

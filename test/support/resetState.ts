@@ -4,6 +4,7 @@ import { setApiUrl } from '@/services/api/apiUrl';
 import { queryClient } from '@/services/api/queryClient';
 
 import { installFakeNetwork, TEST_API_URL } from './fakeNetwork';
+import { installFakeWebSocket } from './fakeWebSocket';
 import { resetMemoryState } from './memoryState';
 
 setApiUrl(TEST_API_URL);
@@ -18,5 +19,6 @@ queryClient.setDefaultOptions({
 beforeEach(async () => {
   resetMemoryState();
   installFakeNetwork();
+  installFakeWebSocket();
   await AsyncStorage.clear();
 });
