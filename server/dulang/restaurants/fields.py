@@ -28,6 +28,7 @@ AUDITED_FIELD_NAMES = (
 MAX_CUISINE_COUNT = 30
 MAX_CUISINE_LENGTH = 50
 MIN_YEAR = 1970
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f]")
 CUISINE_SEPARATOR_PATTERN = re.compile("[,;|、，；]")
 CUISINE_WORD_PATTERN = re.compile(r"[^\s/-]+")
 CUISINE_WORD_SPELLINGS = {"and": "and", "bbq": "BBQ"}
@@ -40,7 +41,14 @@ CERTIFIER_PLACEHOLDER_PATTERN = re.compile(
 
 def normalize_text_field(text: str | None, *, label: str, max_length: int) -> str | None:
     """Return `text` on one line, or None when it is blank."""
-    normalized_text = " ".join(unicodedata.normalize("NFC", text).split()) if text else ""
+    if not text:
+        return None
+    normalized_text = " ".join(unicodedata.normalize("NFC", text).split())
+    if control_character := CONTROL_CHARACTER_PATTERN.search(normalized_text):
+        raise FieldValueError(
+            message=f"The {label} has a hidden character. Type it again.",
+            detail=f"text must not contain U+{ord(control_character[0]):04X}",
+        )
     if len(normalized_text) > max_length:
         raise FieldValueError(
             message=f"Keep the {label} to {max_length} characters",

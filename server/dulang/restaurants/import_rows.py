@@ -1,6 +1,6 @@
 """Turns one row of an import file, and the stored restaurant that it matches, into valid values."""
 
-import re
+import unicodedata
 from collections.abc import Callable, Mapping
 from datetime import date, datetime, time
 from functools import lru_cache
@@ -42,9 +42,8 @@ RESTAURANT_COLUMNS = TableColumns(
 )
 # A blank cell keeps the stored value, so a certificate that lacks one says so with this word.
 NO_VALUE_WORD = "none"
-NON_LETTER_PATTERN = re.compile(r"[\W_]+")
 # Other punctuation is kept, because "certified?" is not certified.
-WORD_SEPARATORS = str.maketrans("", "", " _-")
+WORD_SEPARATORS = str.maketrans("", "", " _-.,'’")
 COUNTRY_ALIASES = {
     Country.SG: ["sgp", "singapore", "singapura", "republicofsingapore"],
     Country.MY: ["mys", "malaysia"],
@@ -80,15 +79,18 @@ class InvalidRowError(Exception):
 
 
 @lru_cache(maxsize=256)
+def _normalize_spelling(text: str) -> str:
+    return unicodedata.normalize("NFKC", text).casefold().translate(WORD_SEPARATORS)
+
+
 def _parse_country(text: str) -> Country:
-    if country := COUNTRY_SPELLINGS.get(NON_LETTER_PATTERN.sub("", text.casefold())):
+    if country := COUNTRY_SPELLINGS.get(_normalize_spelling(text)):
         return country
     raise ValueError(f"{quote_value(text)} is not one of {', '.join(Country)}")
 
 
-@lru_cache(maxsize=256)
 def _parse_halal_type(text: str) -> HalalType:
-    if halal_type := HALAL_TYPE_SPELLINGS.get(text.casefold().translate(WORD_SEPARATORS)):
+    if halal_type := HALAL_TYPE_SPELLINGS.get(_normalize_spelling(text)):
         return halal_type
     raise ValueError(f"{quote_value(text)} is not {' or '.join(HalalType)}")
 

@@ -41,7 +41,7 @@ def parse_decimal(text: str) -> float:
 
 def parse_yes_no(text: str) -> bool | None:
     try:
-        return YES_NO_VALUES[text.casefold()]
+        return YES_NO_VALUES[unicodedata.normalize("NFKC", text).casefold()]
     except KeyError:
         raise ValueError(f"{quote_value(text)} is not yes, no or unknown") from None
 

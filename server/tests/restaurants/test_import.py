@@ -32,7 +32,7 @@ def list_issues(report):
 async def test_cells_are_normalised(session, import_rows):
     await import_rows(
         build_row(
-            country="singapore",
+            country="ｓｉｎｇａｐｏｒｅ",
             lat="1,3021",
             halal_type="Muslim-friendly",
             cuisines="middle_eastern;Middle Eastern, tex-mex",
@@ -53,6 +53,7 @@ async def test_cells_are_normalised(session, import_rows):
     [
         ({"name": ""}, "name"),
         ({"name": "x" * 201}, "name"),
+        ({"name": "\x1b[32mWarung"}, "name"),
         ({"country": "Thailand"}, "country"),
         ({"lat": "-1.3"}, "lat"),
         ({"halal_type": "certified?"}, "halal_type"),
