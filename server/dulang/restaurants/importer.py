@@ -1,5 +1,6 @@
 """Creates and updates restaurants from the rows of an import file."""
 
+import asyncio
 import uuid
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
@@ -35,6 +36,7 @@ STORED_COLUMN_NAMES = (
 Values = Mapping[str, Any]
 # A source_id, or a name and coordinates.
 Identity = str | tuple[str, float | None, float | None]
+Candidates = dict[Identity, list[Values]]
 
 
 @dataclass(frozen=True)
@@ -54,9 +56,7 @@ async def import_restaurant_rows(
     should_overwrite: bool,
     now: datetime,
 ) -> None:
-    importer = RestaurantImporter(session, report, should_overwrite, now)
-    for batch in batches:
-        await importer.import_batch(batch)
+    await RestaurantImporter(session, report, should_overwrite, now).import_batches(batches)
 
 
 class RestaurantImporter:
@@ -70,15 +70,32 @@ class RestaurantImporter:
         # The line that matched or created each restaurant. A second such line is a duplicate.
         self._line_numbers: dict[uuid.UUID, int] = {}
 
-    async def import_batch(self, rows: list[TableRow]) -> None:
-        parsed_rows = {}
+    async def import_batches(self, batches: Iterable[list[TableRow]]) -> None:
+        pending_changes: list[RowChange] = []
+        for batch in batches:
+            parsed_rows = self._parse_rows(batch)
+            candidates = await self._fetch_candidates(list(parsed_rows.values()))
+            for change in pending_changes:
+                _add_candidate(candidates, {**change.new_values, "id": change.restaurant_id})
+            # This batch is validated while PostgreSQL indexes the previous one.
+            _, pending_changes = await asyncio.gather(
+                self._store_changes(pending_changes),
+                asyncio.to_thread(self._plan_changes, parsed_rows, candidates),
+            )
+        await self._store_changes(pending_changes)
+
+    def _parse_rows(self, rows: list[TableRow]) -> dict[int, Values]:
+        parsed_rows: dict[int, Values] = {}
         for row in rows:
             try:
                 parsed_rows[row.line_number] = parse_cells(row)
             except InvalidRowError as error:
                 self._reject_row(row.line_number, error)
+        return parsed_rows
 
-        candidates = await self._fetch_candidates(list(parsed_rows.values()))
+    def _plan_changes(
+        self, parsed_rows: dict[int, Values], candidates: Candidates
+    ) -> list[RowChange]:
         changes = []
         for line_number, cell_values in parsed_rows.items():
             try:
@@ -86,20 +103,20 @@ class RestaurantImporter:
                     changes.append(change)
             except InvalidRowError as error:
                 self._reject_row(line_number, error)
-        await self._store_changes(changes)
+        return changes
 
     def _reject_row(self, line_number: int, error: InvalidRowError) -> None:
         for column, reason in sorted(error.reasons_by_column.items()):
             self._report.reject_row(line_number, column, reason)
 
-    async def _fetch_candidates(self, rows: list[Values]) -> dict[Identity, list[Values]]:
+    async def _fetch_candidates(self, rows: list[Values]) -> Candidates:
         """Return the stored restaurants that `rows` might match, by each of their identities."""
         source_ids = [_get_source_id(row) for row in rows if "source_id" in row]
         latitudes = [row["lat"] for row in rows if "lat" in row]
         stored_rows = await self._fetch_stored_values(
             _build_any_condition("source_id", source_ids) | _build_any_condition("lat", latitudes)
         )
-        candidates: dict[Identity, list[Values]] = defaultdict(list)
+        candidates: Candidates = defaultdict(list)
         for stored_values in stored_rows:
             _add_candidate(candidates, stored_values)
         return candidates
@@ -114,9 +131,7 @@ class RestaurantImporter:
         rows = await self._session.execute(statement)
         return [dict(zip(STORED_COLUMN_NAMES, row, strict=True)) for row in rows]
 
-    def _match_restaurant(
-        self, cell_values: Values, candidates: dict[Identity, list[Values]]
-    ) -> Values:
+    def _match_restaurant(self, cell_values: Values, candidates: Candidates) -> Values:
         """Return the stored values that the row refers to, or {} for a new restaurant."""
         namesakes = candidates.get(_get_position_identity(cell_values), [])
         if source_id := _get_source_id(cell_values):
@@ -138,7 +153,7 @@ class RestaurantImporter:
         return {}
 
     def _plan_change(
-        self, line_number: int, cell_values: Values, candidates: dict[Identity, list[Values]]
+        self, line_number: int, cell_values: Values, candidates: Candidates
     ) -> RowChange | None:
         stored_values = self._match_restaurant(cell_values, candidates)
         new_values, warnings = merge_row(cell_values, stored_values, self._now)
@@ -160,14 +175,17 @@ class RestaurantImporter:
     def _is_protected(self, stored_values: Values) -> bool:
         return bool(stored_values.get("is_edited_in_app")) and not self._should_overwrite
 
-    async def _store_changes(self, changes: list[RowChange]) -> None:
-        # Only changed rows are locked, so a long import does not block the others' orders.
+    async def _lock_updated_rows(self, changes: list[RowChange]) -> dict[uuid.UUID, Values]:
+        """Lock only the rows that change, so that a long import does not block others' orders."""
         updated_ids = [change.restaurant_id for change in changes if change.stored_values]
-        locked_rows = await self._fetch_stored_values(
-            _build_any_condition("id", updated_ids), for_update=True
-        )
-        current_rows = {values["id"]: values for values in locked_rows}
+        if not updated_ids:
+            return {}
+        condition = _build_any_condition("id", updated_ids)
+        locked_rows = await self._fetch_stored_values(condition, for_update=True)
+        return {values["id"]: values for values in locked_rows}
 
+    async def _store_changes(self, changes: list[RowChange]) -> None:
+        current_rows = await self._lock_updated_rows(changes)
         rows, history_changes = [], []
         for change in changes:
             current_values = current_rows.get(change.restaurant_id, {})
@@ -219,7 +237,7 @@ def _get_position_identity(values: Values) -> Identity:
     return " ".join(values.get("name", "").casefold().split()), values.get("lat"), values.get("lng")
 
 
-def _add_candidate(candidates: dict[Identity, list[Values]], values: Values) -> None:
+def _add_candidate(candidates: Candidates, values: Values) -> None:
     candidates[_get_position_identity(values)].append(values)
     if source_id := values["source_id"]:
         candidates[source_id].append(values)

@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dulang.core.pagination import RowPage, fetch_page
 from dulang.restaurants.editing_schemas import DuplicateParameters, StaffRestaurantParameters
 from dulang.restaurants.models import HalalType, Restaurant
-from dulang.restaurants.text import get_query_terms, normalize_text, split_words
+from dulang.restaurants.text import format_prefix_query, normalize_text, split_words
 
 # 30 days, and the expiry date itself, through which a certificate is valid.
 DUE_CERTIFICATE_PERIOD = timedelta(days=31)
@@ -29,8 +29,8 @@ async def list_restaurants(
         include={"country", "is_partner", "is_archived"}, exclude_none=True
     )
     statement = select(Restaurant).filter_by(**filters)
-    if terms := [term for word in split_words(parameters.q) for term in get_query_terms(word)]:
-        query = cast(" & ".join(f"{term}:*" for term in terms), TSQUERY)
+    if words := split_words(parameters.q):
+        query = cast(format_prefix_query(words), TSQUERY)
         statement = statement.where(Restaurant.search_terms.bool_op("@@")(query))
     if parameters.certificates:
         statement = statement.where(_build_due_condition(now))

@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from dulang.history.models import HistoryEntry
 from dulang.restaurants.models import HalalType
+from dulang.tabular import importing
 from tests.restaurants.builders import create_restaurant
 from tests.restaurants.import_builders import build_row, import_path, list_restaurants, write_rows
 
@@ -85,11 +86,14 @@ async def test_second_import_changes_nothing(session, import_rows, source_id):
 
 
 @pytest.mark.parametrize("source_id", ["list:1", ""])
-async def test_repeated_identity_is_rejected(import_rows, source_id):
-    report = await import_rows(build_row(source_id=source_id), build_row(source_id=source_id))
+@pytest.mark.parametrize("batch_row_count", [1, 3])
+async def test_repeated_identity_is_rejected(import_rows, monkeypatch, source_id, batch_row_count):
+    monkeypatch.setattr(importing, "BATCH_ROW_COUNT", batch_row_count)
+
+    report = await import_rows(*[build_row(source_id=source_id)] * 3)
 
     assert report.created_count == 1
-    assert "is on line 2" in report.issues[0].reason
+    assert [issue.reason for issue in report.issues] == ["the same restaurant is on line 2"] * 2
 
 
 async def test_source_ids_separate_rows_with_one_name_and_position(import_rows):
