@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import { hasErrorStatus } from '@/services/api/errors';
+import { queryClient } from '@/services/api/queryClient';
 import { fetchProduct, type Product } from '@/services/products';
 import { useIsHydrated } from '@/stores/persistence';
 import { findProductSnapshot, useScanHistoryStore } from '@/stores/scanHistoryStore';
@@ -25,11 +26,16 @@ async function fetchAndSaveProduct(barcode: string, signal: AbortSignal): Promis
   }
 }
 
-export function createProductQueryOptions(barcode: string): UseQueryOptions<Product> {
+function createProductQueryOptions(barcode: string): UseQueryOptions<Product> {
   return {
     queryKey: [...PRODUCTS_QUERY_KEY, barcode],
     queryFn: ({ signal }) => fetchAndSaveProduct(barcode, signal),
   };
+}
+
+/** Sends one request, whatever is cached, and caches the response for `useProduct`. */
+export function refetchProduct(barcode: string): Promise<Product> {
+  return queryClient.query({ ...createProductQueryOptions(barcode), staleTime: 0, retry: false });
 }
 
 /** One product by its normalized barcode. It starts with the scan history's copy, if any. */
