@@ -1,21 +1,21 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { LinkGroup, type ScreenLink } from '@/components/app/LinkGroup';
 import { QueryBoundary } from '@/components/app/QueryBoundary';
 import { RoleGate } from '@/components/app/RoleGate';
 import { WaitingCounts } from '@/components/staff/WaitingCounts';
-import { ListGroup, ListRow, ListSkeleton, Screen } from '@/components/ui';
+import { ListSkeleton, Screen } from '@/components/ui';
 import { useStaffOverview } from '@/hooks/useStaff';
 
 const TITLE = 'Staff';
 
-const TOOLS = [
+const TOOL_LINKS: ScreenLink[] = [
   { title: 'Restaurants', icon: 'restaurant-outline', href: '/staff/restaurants' },
   { title: 'Products', icon: 'barcode-outline', href: '/staff/products' },
   { title: 'Offerings', icon: 'pricetags-outline', href: '/staff/offerings' },
   { title: 'Orders', icon: 'receipt-outline', href: '/staff/orders' },
   { title: 'People', icon: 'people-outline', href: '/staff/people' },
-] as const;
+];
 
 function StaffHome(): ReactElement {
   const query = useStaffOverview();
@@ -25,11 +25,7 @@ function StaffHome(): ReactElement {
       <QueryBoundary query={query} skeleton={<ListSkeleton count={4} thumbnailSize={48} />}>
         {(overview) => <WaitingCounts overview={overview} />}
       </QueryBoundary>
-      <ListGroup title="Manage">
-        {TOOLS.map(({ title, icon, href }) => (
-          <ListRow key={href} title={title} icon={icon} onPress={() => router.push(href)} />
-        ))}
-      </ListGroup>
+      <LinkGroup title="Manage" links={TOOL_LINKS} />
     </Screen>
   );
 }

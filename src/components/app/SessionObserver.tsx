@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { clearUserQueries, queryClient } from '@/services/api/queryClient';
-import { fetchCurrentUser } from '@/services/currentUser';
+import { fetchCurrentUser } from '@/services/account';
 import {
   selectSessionOwner,
   useCurrentUser,
