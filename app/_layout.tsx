@@ -8,6 +8,7 @@ import { AppProviders } from '@/components/app/AppProviders';
 import { CrashView } from '@/components/app/CrashView';
 import { SessionObserver } from '@/components/app/SessionObserver';
 import { STACK_SCREEN_OPTIONS } from '@/components/app/stackScreenOptions';
+import { UploadQueueRunner } from '@/components/app/UploadQueueRunner';
 import { useSavedSession } from '@/hooks/useSavedSession';
 import { FONT_SOURCES } from '@/theme';
 
@@ -35,6 +36,7 @@ export default function RootLayout(): ReactElement | null {
     <AppProviders>
       <StatusBar style="dark" />
       <SessionObserver />
+      <UploadQueueRunner />
       <Stack screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Home' }} />
       </Stack>

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { ConfirmationDialog } from '@/components/ui';
+import { useDeleteContribution } from '@/hooks/useContributions';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { getErrorMessage } from '@/services/api/errors';
+
+interface DeleteContributionDialogProps {
+  userId: string;
+  contributionId: string;
+  isUploaded: boolean;
+  onClose: () => void;
+}
+
+/** Opens when mounted. */
+export function DeleteContributionDialog({
+  userId,
+  contributionId,
+  isUploaded,
+  onClose,
+}: DeleteContributionDialogProps): ReactElement {
+  const deletion = useDeleteContribution(userId);
+  const isDeferred = !useIsOnline() && isUploaded;
+
+  return (
+    <ConfirmationDialog
+      visible
+      destructive
+      title="Delete these photos?"
+      message={
+        isDeferred
+          ? "They'll be deleted when you're back online, unless our team has opened them by then."
+          : "Our team won't see them. You can't undo this."
+      }
+      confirmLabel="Delete photos"
+      cancelLabel="Keep them"
+      loading={deletion.isPending}
+      error={deletion.isError ? getErrorMessage(deletion.error) : undefined}
+      onConfirm={() => deletion.mutate(contributionId, { onSuccess: onClose })}
+      onCancel={onClose}
+    />
+  );
+}
