@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { useAdapters } from '@/adapters/adapters';
 import {
   deleteAccount,
   fetchDeletionPreview,
@@ -15,7 +16,13 @@ import {
   type DeletionPreview,
 } from '@/services/account';
 import type { Schemas } from '@/services/api/types';
-import { useSessionStore, type Session, type User } from '@/stores/sessionStore';
+import { clearUserUploadQueue } from '@/services/uploadQueue/queueEntries';
+import {
+  selectSessionOwner,
+  useSessionStore,
+  type Session,
+  type User,
+} from '@/stores/sessionStore';
 
 export function useRequestCode(): UseMutationResult<void, Error, string> {
   return useMutation({ mutationFn: requestSignInCode });
@@ -47,10 +54,13 @@ export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
 }
 
 export function useDeleteAccount(onDeleted: () => void): UseMutationResult<void, Error, void> {
+  const { photoStorage } = useAdapters();
   const endSession = useSessionStore((state) => state.endSession);
+  const userId = useSessionStore(selectSessionOwner)?.id;
   return useMutation({
     mutationFn: deleteAccount,
     onSuccess: () => {
+      if (userId) void clearUserUploadQueue(userId, photoStorage);
       onDeleted();
       endSession();
     },
