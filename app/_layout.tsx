@@ -9,6 +9,7 @@ import { CrashView } from '@/components/app/CrashView';
 import { SessionObserver } from '@/components/app/SessionObserver';
 import { STACK_SCREEN_OPTIONS } from '@/components/app/stackScreenOptions';
 import { UploadQueueRunner } from '@/components/app/UploadQueueRunner';
+import { CartObserver } from '@/components/checkout/CartObserver';
 import { useSavedSession } from '@/hooks/useSavedSession';
 import { FONT_SOURCES } from '@/theme';
 
@@ -36,6 +37,7 @@ export default function RootLayout(): ReactElement | null {
     <AppProviders>
       <StatusBar style="dark" />
       <SessionObserver />
+      <CartObserver />
       <UploadQueueRunner />
       <Stack screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Home' }} />

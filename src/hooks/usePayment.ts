@@ -39,6 +39,7 @@ export interface Payment {
   isSubmitting: boolean;
   canRestart: boolean;
   error: Error | null;
+  clearError: () => void;
 }
 
 const CONFIRMATION_POLL_INTERVAL_MS = 2000;
@@ -130,5 +131,6 @@ export function usePayment({ kind, purchaseId, createPurchase, onPaid }: Payment
     isSubmitting: mutation.isPending,
     canRestart: createPurchase !== undefined,
     error: mutation.error,
+    clearError: mutation.reset,
   };
 }

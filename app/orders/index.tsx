@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { SignInGate } from '@/components/app/SignInGate';
+import { OrderList } from '@/components/orders/OrderList';
+
+export default function OrdersScreen(): ReactElement {
+  return (
+    <SignInGate title="Orders" message="Sign in to see your orders and pickup codes.">
+      <OrderList />
+    </SignInGate>
+  );
+}

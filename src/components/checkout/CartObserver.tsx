@@ -1,0 +1,40 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { showConfirmationToast } from '@/components/ui';
+import { ORDERS_QUERY_KEY } from '@/hooks/useOrders';
+import { getPaymentStatus, usePurchase } from '@/hooks/usePayment';
+import { useCartStore } from '@/stores/cartStore';
+import {
+  selectSessionOwner,
+  useCurrentUser,
+  useSessionStore,
+  type SessionState,
+} from '@/stores/sessionStore';
+
+function handleSessionChange(state: SessionState, previousState: SessionState): void {
+  const previousOwner = selectSessionOwner(previousState);
+  if (previousOwner && previousOwner.id !== selectSessionOwner(state)?.id) {
+    useCartStore.getState().reset();
+  }
+}
+
+/** Empties the cart when its order is paid, whichever screen is open, and when its user leaves. */
+export function CartObserver(): null {
+  const queryClient = useQueryClient();
+  const isSignedIn = useCurrentUser() !== null;
+  const orderId = useCartStore((state) => state.submission?.orderId);
+  const { data: order } = usePurchase('order', isSignedIn ? orderId : undefined);
+  const isPaid = getPaymentStatus(order) === 'paid';
+
+  useEffect(() => useSessionStore.subscribe(handleSessionChange), []);
+
+  useEffect(() => {
+    if (!isPaid) return;
+    useCartStore.getState().completeSubmission();
+    showConfirmationToast('Payment received');
+    void queryClient.invalidateQueries({ queryKey: ORDERS_QUERY_KEY });
+  }, [isPaid, queryClient]);
+
+  return null;
+}
