@@ -8,6 +8,7 @@ from dulang.core.dependencies import Context, CurrentTime, DatabaseSession
 from dulang.core.photos import read_uploaded_photo
 from dulang.menus import service
 from dulang.menus.schemas import (
+    CategoryRenaming,
     MenuItemCreation,
     MenuItemResponse,
     MenuItemUpdate,
@@ -34,6 +35,16 @@ async def reorder_menu_items(
 ) -> None:
     """Set the order of the items. A category is listed at the position of its first item."""
     await service.reorder_items(session, restaurant_id=restaurant_id, item_ids=body.item_ids)
+
+
+@router.post("/rename-category", status_code=HTTPStatus.NO_CONTENT)
+async def rename_menu_category(
+    body: CategoryRenaming, restaurant_id: PartnerRestaurantId, session: DatabaseSession
+) -> None:
+    """Rename a category in place. If `newName` exists, in any case, the two are merged."""
+    await service.rename_category(
+        session, restaurant_id=restaurant_id, name=body.name, new_name=body.new_name
+    )
 
 
 @router.post("/items", status_code=HTTPStatus.CREATED)

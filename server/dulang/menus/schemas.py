@@ -38,6 +38,11 @@ class MenuItemUpdate(RequestModel):
     available: bool | None = None
 
 
+class CategoryRenaming(RequestModel):
+    name: CategoryName
+    new_name: CategoryName
+
+
 class MenuOrdering(RequestModel):
     item_ids: list[uuid.UUID] = Field(
         max_length=MAX_MENU_ITEM_COUNT, description="Every item of the menu, in the new order."

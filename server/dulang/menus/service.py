@@ -85,6 +85,21 @@ async def reorder_items(
         item.position = item_ids.index(item.id)
 
 
+async def rename_category(
+    session: AsyncSession, *, restaurant_id: uuid.UUID, name: str, new_name: str
+) -> None:
+    items = await _lock_menu(session, restaurant_id)
+    if all(item.category != name for item in items):
+        raise NotFoundError(
+            code="menu_category_not_found",
+            message="This category is no longer on your menu.",
+            detail=f"restaurant id={restaurant_id} has no menu item with the category in `name`",
+        )
+    for item in items:
+        if item.category == name or item.category.casefold() == new_name.casefold():
+            item.category = new_name
+
+
 async def replace_photo(
     session: AsyncSession,
     *,

@@ -53,6 +53,33 @@ async def test_reordering_an_outdated_menu_is_a_conflict(api):
     assert response.status_code == 409
 
 
+async def rename_category(api, name, new_name):
+    body = {"name": name, "newName": new_name}
+    return await send_request(api, "POST", "/rename-category", json=body)
+
+
+async def test_renamed_category_keeps_its_position(api):
+    await post_item(api)
+
+    await rename_category(api, "Rice", "Mains")
+
+    assert await list_names(api) == [("Mains", ["Nasi lemak ayam"]), ("Drinks", ["Teh tarik"])]
+
+
+async def test_renaming_to_an_existing_category_merges_them(api):
+    await post_item(api)
+
+    await rename_category(api, "Drinks", "RICE")
+
+    assert await list_names(api) == [("RICE", ["Nasi lemak ayam", "Teh tarik"])]
+
+
+async def test_renaming_an_unknown_category_is_not_found(api):
+    response = await rename_category(api, "Soups", "Mains")
+
+    assert (response.status_code, response.json()["code"]) == (404, "menu_category_not_found")
+
+
 async def test_sold_out_item_stays_listed_with_its_other_fields(api):
     await send_request(api, "PATCH", f"/items/{api.item.id}", json={"available": False})
 
