@@ -40,6 +40,20 @@ export function appendInterval(dailyHours: DailyHours): DailyHours {
   return [...dailyHours, interval];
 }
 
+/** The server refuses such a day. Only the interval that opens last may run past midnight. */
+export function hasOverlap(dailyHours: DailyHours): boolean {
+  const intervals = [...dailyHours].sort();
+  return intervals.some(([openingTime, closingTime], index) => {
+    const nextOpeningTime = intervals[index + 1]?.[0];
+    if (nextOpeningTime === undefined) return false;
+    return closingTime! <= openingTime! || nextOpeningTime < closingTime!;
+  });
+}
+
+export function isEverOpen(hours: WeeklyHours | null): boolean {
+  return hours !== null && WEEKDAYS.some((day) => hours[day].length > 0);
+}
+
 export function copyDailyHours(
   hours: WeeklyHours,
   sourceDay: Weekday,

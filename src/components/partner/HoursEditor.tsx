@@ -10,7 +10,7 @@ import {
   type Weekday,
   type WeeklyHours,
 } from '@/utils/hours';
-import { CLOSED_WEEK, copyDailyHours } from '@/utils/hoursEditing';
+import { CLOSED_WEEK, copyDailyHours, hasOverlap } from '@/utils/hoursEditing';
 
 import { CopyHoursSheet } from './CopyHoursSheet';
 import { DailyHoursEditor } from './DailyHoursEditor';
@@ -19,11 +19,18 @@ interface HoursEditorProps {
   /** Null means that the hours are not listed. */
   value: WeeklyHours | null;
   onChange: (value: WeeklyHours | null) => void;
+  /** Removes the "Hours not listed" choice. */
+  isRequired?: boolean;
   error?: string;
 }
 
 /** A controlled field for a week's opening hours, with one day expanded at a time. */
-export function HoursEditor({ value, onChange, error }: HoursEditorProps): ReactElement {
+export function HoursEditor({
+  value,
+  onChange,
+  isRequired = false,
+  error,
+}: HoursEditorProps): ReactElement {
   const [expandedDay, setExpandedDay] = useState<Weekday | null>(null);
   const [isCopySheetOpen, setIsCopySheetOpen] = useState(false);
   // Clearing "Hours not listed" restores these, so a mistaken tap loses nothing.
@@ -48,6 +55,11 @@ export function HoursEditor({ value, onChange, error }: HoursEditorProps): React
                 expanded={day === expandedDay}
                 onPress={() => setExpandedDay(day === expandedDay ? null : day)}
               />
+              {hasOverlap(value[day]) && (
+                <View style={styles.dayError}>
+                  <FieldError message={`${WEEKDAY_NAMES[day]}'s periods overlap`} />
+                </View>
+              )}
               {day === expandedDay && (
                 <DailyHoursEditor
                   day={day}
@@ -60,7 +72,9 @@ export function HoursEditor({ value, onChange, error }: HoursEditorProps): React
           ))}
         </ListGroup>
       )}
-      <Checkbox label="Hours not listed" value={value === null} onChange={toggleListing} />
+      {!isRequired && (
+        <Checkbox label="Hours not listed" value={value === null} onChange={toggleListing} />
+      )}
       <FieldError message={error} />
       {value && expandedDay && isCopySheetOpen && (
         <CopyHoursSheet
@@ -76,4 +90,5 @@ export function HoursEditor({ value, onChange, error }: HoursEditorProps): React
 
 const styles = StyleSheet.create({
   editor: { gap: SPACING.xs },
+  dayError: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

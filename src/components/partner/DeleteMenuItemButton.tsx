@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button, ConfirmationDialog } from '@/components/ui';
+import { useDeleteMenuItem } from '@/hooks/usePartnerMenu';
+import { getErrorMessage } from '@/services/api/errors';
+import type { PartnerMenuItem } from '@/services/partnerMenu';
+
+interface DeleteMenuItemButtonProps {
+  item: PartnerMenuItem;
+  onDeleted: () => void;
+}
+
+export function DeleteMenuItemButton({ item, onDeleted }: DeleteMenuItemButtonProps): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const mutation = useDeleteMenuItem();
+
+  function closeDialog(): void {
+    setIsConfirming(false);
+    mutation.reset();
+  }
+
+  return (
+    <>
+      <Button
+        variant="link"
+        tone="danger"
+        icon="trash-outline"
+        label="Delete item"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmationDialog
+        visible={isConfirming}
+        title="Delete this item?"
+        message={`${item.name} will leave your menu. Orders already placed keep it. If you have only run out, mark it sold out instead.`}
+        confirmLabel="Delete"
+        destructive
+        loading={mutation.isPending}
+        error={mutation.isError ? getErrorMessage(mutation.error) : undefined}
+        onConfirm={() => mutation.mutate(item.id, { onSuccess: onDeleted })}
+        onCancel={closeDialog}
+      />
+    </>
+  );
+}

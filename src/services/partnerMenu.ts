@@ -1,0 +1,48 @@
+import { api, unwrapResponse } from '@/services/api/client';
+import type { Schemas } from '@/services/api/types';
+
+export type PartnerMenuItem = Schemas['MenuItemResponse'];
+export type PartnerMenuCategory = Schemas['MenuCategoryResponse'];
+
+export async function fetchPartnerMenu(signal: AbortSignal): Promise<PartnerMenuCategory[]> {
+  return (await unwrapResponse(api.GET('/partner/menu', { signal }))).categories;
+}
+
+export function createMenuItem(body: Schemas['MenuItemCreation']): Promise<PartnerMenuItem> {
+  return unwrapResponse(api.POST('/partner/menu/items', { body }));
+}
+
+export function updateMenuItem(
+  itemId: string,
+  body: Schemas['MenuItemUpdate']
+): Promise<PartnerMenuItem> {
+  const params = { path: { item_id: itemId } };
+  return unwrapResponse(api.PATCH('/partner/menu/items/{item_id}', { params, body }));
+}
+
+export async function deleteMenuItem(itemId: string): Promise<void> {
+  const params = { path: { item_id: itemId } };
+  await unwrapResponse(api.DELETE('/partner/menu/items/{item_id}', { params }));
+}
+
+/** Replaces the item's photo, or removes it if `photo` is null. */
+export function setMenuItemPhoto(itemId: string, photo: Blob | null): Promise<PartnerMenuItem> {
+  const path = '/partner/menu/items/{item_id}/photo';
+  const params = { path: { item_id: itemId } };
+  if (!photo) return unwrapResponse(api.DELETE(path, { params }));
+
+  const formData = new FormData();
+  formData.append('photo', photo);
+  return unwrapResponse(
+    api.PUT(path, { params, body: { photo: '' }, bodySerializer: () => formData })
+  );
+}
+
+export async function saveMenuOrder(categories: readonly PartnerMenuCategory[]): Promise<void> {
+  const itemIds = categories.flatMap(({ items }) => items.map((item) => item.id));
+  await unwrapResponse(api.PUT('/partner/menu/order', { body: { itemIds } }));
+}
+
+export async function renameMenuCategory(body: Schemas['CategoryRenaming']): Promise<void> {
+  await unwrapResponse(api.POST('/partner/menu/rename-category', { body }));
+}
