@@ -1,11 +1,56 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen, Text } from '@/components/ui';
+import { HomeTiles } from '@/components/home/HomeTiles';
+import { SavedShelf } from '@/components/home/SavedShelf';
+import { CountrySheet } from '@/components/restaurants/CountrySheet';
+import { Chip, Logo, Screen, SearchFieldButton } from '@/components/ui';
+import { useCountry } from '@/hooks/useCountry';
+import { useSearchStore } from '@/stores/searchStore';
+import { COUNTRIES } from '@/utils/countries';
 
 export default function HomeScreen(): ReactElement {
+  const { country, pickCountry } = useCountry();
+  const startSearch = useSearchStore((state) => state.startSearch);
+  const [isPickingCountry, setIsPickingCountry] = useState(false);
+  const countryName = COUNTRIES[country].name;
+
+  function openSearch(): void {
+    startSearch({ shouldFocusField: true });
+    router.navigate('/search');
+  }
+
   return (
     <Screen>
-      <Text variant="title">Dulang</Text>
+      <View style={styles.header}>
+        <Logo wordmark />
+        <Chip
+          dropdown
+          icon="location"
+          label={countryName}
+          aria-label={`Country: ${countryName}`}
+          onPress={() => setIsPickingCountry(true)}
+        />
+      </View>
+      <SearchFieldButton placeholder="Search Halal restaurants" onPress={openSearch} />
+      <HomeTiles country={country} />
+      <SavedShelf />
+      <CountrySheet
+        visible={isPickingCountry}
+        value={country}
+        onChange={pickCountry}
+        onClose={() => setIsPickingCountry(false)}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -9,7 +9,7 @@ import {
 import { useEffect } from 'react';
 
 import type { MapRegion } from '@/adapters/map/map';
-import { flattenPages, useCursorQuery, type CursorQueryResult } from '@/hooks/useCursorQuery';
+import { useCursorQuery, type CursorQueryResult } from '@/hooks/useCursorQuery';
 import { PUBLIC_PERSISTENCE } from '@/services/api/queryPersistence';
 import type { Schemas } from '@/services/api/types';
 import {
@@ -38,17 +38,22 @@ const SEARCH_QUERY_KEY = [...RESTAURANTS_QUERY_KEY, 'search'];
 const SEARCH_STALE_TIME_MS = 30_000;
 const CUISINES_STALE_TIME_MS = 60 * 60_000;
 
+export interface FetchedPage extends RestaurantPage {
+  /** The query's own timestamp changes with each further page. */
+  fetchedAt: number;
+}
+
+export function toSnapshots(data: InfiniteData<FetchedPage> | undefined): RestaurantSnapshot[] {
+  return (data?.pages ?? []).flatMap(({ items, fetchedAt }) =>
+    items.map((restaurant) => ({ restaurant, fetchedAt }))
+  );
+}
+
 /** The newest copy of a restaurant among the loaded lists and the device's stores. */
 function findSnapshot(queryClient: QueryClient, id: string): RestaurantSnapshot | undefined {
   const listed = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: SEARCH_QUERY_KEY })
-    .flatMap(({ state }) =>
-      flattenPages(state.data as InfiniteData<RestaurantPage> | undefined).map((restaurant) => ({
-        restaurant,
-        fetchedAt: state.dataUpdatedAt,
-      }))
-    );
+    .getQueriesData<InfiniteData<FetchedPage>>({ queryKey: SEARCH_QUERY_KEY })
+    .flatMap(([, data]) => toSnapshots(data));
   const { results, opened } = useRestaurantCacheStore.getState();
   const { saved } = useSavedRestaurantsStore.getState();
   return mergeSnapshots(listed, results, opened, saved).find(
@@ -82,10 +87,13 @@ export function useRestaurant(id: string, staleTime = 0): UseQueryResult<Restaur
 /** While a new search loads, the result of the previous one is its placeholder data. */
 export function useRestaurantPages(
   parameters: SearchParameters & Partial<MapRegion>
-): CursorQueryResult<RestaurantPage> {
-  return useCursorQuery({
+): CursorQueryResult<FetchedPage> {
+  return useCursorQuery<FetchedPage>({
     queryKey: [...SEARCH_QUERY_KEY, parameters],
-    fetchPage: ({ cursor, signal }) => searchRestaurants({ ...parameters, cursor }, signal),
+    fetchPage: async ({ cursor, signal }) => ({
+      ...(await searchRestaurants({ ...parameters, cursor }, signal)),
+      fetchedAt: Date.now(),
+    }),
     placeholderData: keepPreviousData,
     staleTime: SEARCH_STALE_TIME_MS,
   });

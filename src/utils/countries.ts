@@ -10,6 +10,7 @@ export interface Country {
 }
 
 export const DEFAULT_COUNTRY_CODE: CountryCode = 'SG';
+export const PRE_ORDER_COUNTRY_CODE: CountryCode = 'SG';
 
 export const COUNTRIES: Record<CountryCode, Country> = {
   SG: { code: 'SG', name: 'Singapore', center: { latitude: 1.35, longitude: 103.82 } },

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorBanner } from '@/components/app/ErrorBanner';
@@ -11,6 +11,7 @@ import type { Page } from '@/services/api/types';
 import { SCREEN_GUTTER, SPACING } from '@/theme';
 
 interface PaginatedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'keyExtractor'> {
+  ref?: Ref<FlashListRef<Item>>;
   query: CursorQueryResult<Page<Item>>;
   keyExtractor: (item: Item) => string;
   /** Shown instead of the query's items and errors, such as results found offline. */

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SavedRestaurantCard } from '@/components/restaurants/SavedRestaurantCard';
+import { ListGroup, ListRow, SectionHeader, Shelf } from '@/components/ui';
+import { usePosition } from '@/hooks/usePosition';
+import { useSavedRestaurantsStore } from '@/stores/savedRestaurantsStore';
+
+const MAX_CARD_COUNT = 5;
+
+/** The restaurants saved most recently, or a link that introduces the Saved list. */
+export function SavedShelf(): ReactElement {
+  const saved = useSavedRestaurantsStore((state) => state.saved);
+  const { position } = usePosition();
+  const openSaved = (): void => router.push('/saved');
+
+  if (saved.length === 0) {
+    return (
+      <ListGroup>
+        <ListRow icon="bookmark-outline" title="Saved restaurants" onPress={openSaved} />
+      </ListGroup>
+    );
+  }
+  return (
+    <>
+      <SectionHeader title="Saved" action={{ label: 'See all saved', onPress: openSaved }} />
+      <Shelf>
+        {saved.slice(0, MAX_CARD_COUNT).map(({ restaurant }) => (
+          <View key={restaurant.id} style={styles.card}>
+            <SavedRestaurantCard restaurant={restaurant} position={position} />
+          </View>
+        ))}
+      </Shelf>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { width: 288 },
+});
