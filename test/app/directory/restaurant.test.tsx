@@ -1,0 +1,153 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Restaurant } from '@/services/restaurants';
+
+import { createErrorReply } from '../../support/fakeNetwork';
+import { advanceTime } from '../../support/render';
+import { buildDailyHours } from '../../support/restaurants';
+import { createPendingReply, NASI_LEMAK, pressControl, renderDirectory } from './support';
+
+const renderNothing = () => null;
+
+async function openRestaurant(overrides: Partial<Restaurant> = {}) {
+  const app = await renderDirectory('/restaurants/nasi', {
+    replies: { 'GET /restaurants/nasi': { ...NASI_LEMAK, ...overrides } },
+    routes: { report: renderNothing, 'restaurants/[id]/menu': renderNothing },
+  });
+  await screen.findByText(NASI_LEMAK.name);
+  return app;
+}
+
+test("the detail opens from the list's data before its own request is answered", async () => {
+  const app = await renderDirectory('/search', {
+    replies: { 'GET /restaurants/nasi': createPendingReply },
+  });
+  await pressControl(app, 'button', /Nasi Lemak/);
+
+  expect(screen.getByText('12 Example Street')).toBeOnTheScreen();
+});
+
+test('the Halal card gives the certifier, expiry, number, check date and source', async () => {
+  await openRestaurant({
+    certExpiry: '2099-08-31',
+    certificateNumber: 'EE-1234',
+    verifiedAt: '2027-01-04T03:00:00Z',
+    dataSource: 'Example register',
+  });
+
+  expect(screen.getByLabelText('Halal status')).toHaveTextContent(
+    /MUIS · valid until 31 Aug 2099.*EE-1234.*4 Jan 2027.*Source: Example register/
+  );
+});
+
+test('Muslim-friendly is explained as not certified', async () => {
+  await openRestaurant({ halalType: 'muslim_friendly', halalStatus: 'muslim_friendly' });
+
+  expect(screen.getByText(/^Not certified Halal/)).toBeOnTheScreen();
+});
+
+test('unfavourable facts are shown and unknown facts are omitted', async () => {
+  await openRestaurant({ servesAlcohol: true, wholeMenuHalal: false });
+
+  expect(screen.getByText('Serves alcohol')).toBeOnTheScreen();
+  expect(screen.getByText('Not every dish is Halal')).toBeOnTheScreen();
+  expect(screen.queryByText(/Muslim-owned/)).toBeNull();
+});
+
+test("the open state expands to the week's hours", async () => {
+  const app = await openRestaurant({ hours: { ...buildDailyHours(['11:00', '22:00']), fri: [] } });
+  await app.events.press(screen.getByRole('button', { expanded: false, name: /Open|Close/ }));
+
+  expect(screen.getAllByText('11 am – 10 pm')).toHaveLength(6);
+});
+
+test('Pre-order opens the menu of a partner that is accepting orders', async () => {
+  const app = await openRestaurant({ isPartner: true, acceptsPreOrders: true });
+  await pressControl(app, 'button', 'Pre-order');
+
+  expect(app.getPathname()).toBe('/restaurants/nasi/menu');
+});
+
+test('a partner that has paused orders has no Pre-order button', async () => {
+  await openRestaurant({ isPartner: true, acceptsPreOrders: false });
+
+  expect(screen.queryByRole('button', { name: 'Pre-order' })).toBeNull();
+});
+
+test('Directions hands the destination to the maps app', async () => {
+  const app = await openRestaurant();
+  await pressControl(app, 'button', 'Directions');
+
+  const { name, country, lat, lng } = NASI_LEMAK;
+  expect(app.adapters.externalApps.openDirections).toHaveBeenCalledWith({
+    name,
+    country,
+    lat,
+    lng,
+  });
+});
+
+test('a call that cannot be started is reported inline', async () => {
+  const app = await openRestaurant();
+  app.adapters.externalApps.openDialer.mockResolvedValue(false);
+  await pressControl(app, 'button', 'Call +65 6000 0000');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent("This device can't make calls.");
+});
+
+test('the shared text states the Halal status', async () => {
+  const app = await openRestaurant({
+    halalStatus: 'certificate_expired',
+    certExpiry: '2020-01-01',
+  });
+  await pressControl(app, 'button', 'Share');
+
+  expect(app.adapters.externalApps.shareText).toHaveBeenCalledWith(
+    'Nasi Lemak Daun Pandan\nCertificate expired\n12 Example Street\nFound on Dulang'
+  );
+});
+
+test('Report an error identifies the restaurant', async () => {
+  const app = await openRestaurant();
+  await pressControl(app, 'button', 'Report an error');
+
+  expect(app.getSearchParams()).toEqual({ restaurantId: 'nasi', name: NASI_LEMAK.name });
+});
+
+test('an archived restaurant is shown as closed, without a status or directions', async () => {
+  await openRestaurant({ isArchived: true });
+
+  expect(screen.getByText('Permanently closed.')).toBeOnTheScreen();
+  expect(screen.queryByText('Halal certified')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Directions' })).toBeNull();
+});
+
+test('an unknown restaurant is not found', async () => {
+  await renderDirectory('/restaurants/missing', {
+    replies: { 'GET /restaurants/missing': createErrorReply(404) },
+  });
+
+  expect(await screen.findByText('Not found')).toBeOnTheScreen();
+});
+
+describe('Saved', () => {
+  test('a removed restaurant leaves the list', async () => {
+    const app = await openRestaurant();
+    await pressControl(app, 'button', 'Save');
+    await pressControl(app, 'button', 'Remove from Saved');
+    await app.restart('/saved');
+
+    expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
+  });
+
+  test('the list refetches an old copy', async () => {
+    const app = await openRestaurant();
+    await pressControl(app, 'button', 'Save');
+    await advanceTime(20 * 60_000);
+    await app.restart('/saved', {
+      replies: { 'GET /restaurants/nasi': { ...NASI_LEMAK, isArchived: true } },
+    });
+
+    expect(await screen.findByText('Permanently closed')).toBeOnTheScreen();
+  });
+});
