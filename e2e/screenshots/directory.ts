@@ -1,0 +1,114 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen } from '../support/captureScreen';
+import {
+  fetchRestaurants,
+  getMapClusters,
+  getMapPins,
+  getRestaurantCards,
+  grantLocation,
+  pickCountry,
+  searchFor,
+} from '../support/directory';
+import { expect, setOffline, test } from '../support/fixtures';
+import { API_URL } from '../support/settings';
+
+const RESTAURANTS_URL = `${API_URL}/restaurants**`;
+
+async function openRestaurant(page: Page, restaurant: { id: string; name: string } | undefined) {
+  await page.goto(`/restaurants/${restaurant!.id}`);
+  await expect(page.getByRole('heading', { name: restaurant!.name })).toBeVisible();
+}
+
+test('Home', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: /^Pre-order/ }).waitFor();
+  await captureScreen(page, 'home');
+  await pickCountry(page, 'United States');
+  await captureScreen(page, 'home-other-country');
+  await page.getByRole('button', { name: /^Country/ }).click();
+  await captureScreen(page, 'home-country-sheet');
+});
+
+test('Search with a location', async ({ page }) => {
+  await grantLocation(page);
+  await page.goto('/search');
+  await searchFor(page, 'nasi');
+  await captureScreen(page, 'search');
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('radio', { name: 'Certified' }).click();
+  await captureScreen(page, 'search-filters');
+  await page.getByRole('button', { name: 'Show results' }).click();
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await getMapPins(page).first().click();
+  await captureScreen(page, 'search-map');
+});
+
+test('Search without a location', async ({ page }) => {
+  await page.goto('/search');
+  await page.getByRole('button', { name: 'Near me' }).click();
+  await captureScreen(page, 'search-location');
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await getMapClusters(page).first().waitFor();
+  await captureScreen(page, 'search-map-clusters');
+  await searchFor(page, 'qqqqqq');
+  await captureScreen(page, 'search-map-empty');
+});
+
+test('Search offline', async ({ page }) => {
+  await page.goto('/search');
+  await getRestaurantCards(page).first().waitFor();
+  await setOffline(page, true);
+  await captureScreen(page, 'search-offline');
+  await page.getByRole('searchbox').fill('qqqqqq');
+  await page.getByText('No restaurants match').waitFor();
+  await captureScreen(page, 'search-offline-empty');
+});
+
+for (const [name, url] of [
+  ['search', '/search'],
+  ['restaurant', '/restaurants/00000000-0000-4000-8000-000000000000'],
+] as const) {
+  test(`${name} while loading and after an error`, async ({ page }) => {
+    await page.route(RESTAURANTS_URL, () => {});
+    await page.goto(url);
+    await page.getByRole('progressbar').waitFor();
+    await captureScreen(page, `${name}-loading`);
+    await page.route(RESTAURANTS_URL, (route) => route.abort());
+    await page.reload();
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+    await captureScreen(page, `${name}-error`);
+  });
+}
+
+test('Restaurant Detail and Saved', async ({ page }) => {
+  await page.goto('/saved');
+  await page.getByText('Nothing saved yet').waitFor();
+  await captureScreen(page, 'saved-empty');
+
+  const candidates = await fetchRestaurants({ country: 'JP', lat: 35.7, lng: 139.7, limit: 100 });
+  const restaurants = {
+    partner: (await fetchRestaurants({ acceptsPreOrders: true }))[0],
+    expired: candidates.find(({ halalStatus }) => halalStatus === 'certificate_expired'),
+    'muslim-friendly': candidates.find(
+      ({ halalStatus, hours }) => hours && halalStatus === 'muslim_friendly'
+    ),
+  };
+  for (const [name, restaurant] of Object.entries(restaurants)) {
+    await openRestaurant(page, restaurant);
+    await captureScreen(page, `restaurant-${name}`);
+    await page.getByRole('button', { name: 'Save' }).click();
+  }
+  await setOffline(page, true);
+  await page.getByRole('button', { expanded: false, name: /Open|Close/ }).click();
+  await page.getByText('Sunday').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'restaurant-offline-hours');
+
+  await page.goto('/');
+  await page.getByRole('button', { name: 'See all saved' }).waitFor();
+  await getRestaurantCards(page).first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home-saved');
+  await page.getByRole('button', { name: 'See all saved' }).click();
+  await captureScreen(page, 'saved-offline');
+});
