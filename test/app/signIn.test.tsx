@@ -8,6 +8,13 @@ import { buildUser } from '../support/users';
 
 const user = buildUser();
 
+// Node's AbortSignal.timeout ignores Jest's fake timers.
+jest.spyOn(AbortSignal, 'timeout').mockImplementation((timeoutMs) => {
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), timeoutMs);
+  return controller.signal;
+});
+
 async function submitEmail(email, replies = {}) {
   const app = await renderApp('/sign-in', {
     replies: {
