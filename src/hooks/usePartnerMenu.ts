@@ -10,6 +10,7 @@ import { useRef, useState } from 'react';
 import { useAdapters } from '@/adapters/adapters';
 import type { MenuItemValues } from '@/schemas/menuItem';
 import type { Schemas } from '@/services/api/types';
+import type { MenuItem } from '@/services/menus';
 import {
   createMenuItem,
   deleteMenuItem,
@@ -19,7 +20,6 @@ import {
   setMenuItemPhoto,
   updateMenuItem,
   type PartnerMenuCategory,
-  type PartnerMenuItem,
 } from '@/services/partnerMenu';
 import { applyAvailability } from '@/utils/menuEditing';
 
@@ -33,7 +33,7 @@ interface OptimisticEdit {
 }
 
 interface QuickMenuEdits {
-  setAvailability: (item: PartnerMenuItem, available: boolean) => void;
+  setAvailability: (item: MenuItem, available: boolean) => void;
   reorderMenu: (categories: PartnerMenuCategory[]) => void;
   /** Why an edit since the last tap was undone. */
   error: Error | null;
@@ -53,7 +53,7 @@ function useMenuMutation<Variables>(
 }
 
 /** Updates `item`, or creates an item without one, and then saves its photo. */
-export function useSaveMenuItem(item?: PartnerMenuItem): MenuMutation<MenuItemValues> {
+export function useSaveMenuItem(item?: MenuItem): MenuMutation<MenuItemValues> {
   const { photoStorage } = useAdapters();
   // If only the upload fails, saving again must not create a second item.
   const itemIdRef = useRef(item?.id);

@@ -1,21 +1,18 @@
 import { api, unwrapResponse } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
+import type { MenuItem } from '@/services/menus';
 
-export type PartnerMenuItem = Schemas['MenuItemResponse'];
 export type PartnerMenuCategory = Schemas['MenuCategoryResponse'];
 
 export async function fetchPartnerMenu(signal: AbortSignal): Promise<PartnerMenuCategory[]> {
   return (await unwrapResponse(api.GET('/partner/menu', { signal }))).categories;
 }
 
-export function createMenuItem(body: Schemas['MenuItemCreation']): Promise<PartnerMenuItem> {
+export function createMenuItem(body: Schemas['MenuItemCreation']): Promise<MenuItem> {
   return unwrapResponse(api.POST('/partner/menu/items', { body }));
 }
 
-export function updateMenuItem(
-  itemId: string,
-  body: Schemas['MenuItemUpdate']
-): Promise<PartnerMenuItem> {
+export function updateMenuItem(itemId: string, body: Schemas['MenuItemUpdate']): Promise<MenuItem> {
   const params = { path: { item_id: itemId } };
   return unwrapResponse(api.PATCH('/partner/menu/items/{item_id}', { params, body }));
 }
@@ -26,7 +23,7 @@ export async function deleteMenuItem(itemId: string): Promise<void> {
 }
 
 /** Replaces the item's photo, or removes it if `photo` is null. */
-export function setMenuItemPhoto(itemId: string, photo: Blob | null): Promise<PartnerMenuItem> {
+export function setMenuItemPhoto(itemId: string, photo: Blob | null): Promise<MenuItem> {
   const path = '/partner/menu/items/{item_id}/photo';
   const params = { path: { item_id: itemId } };
   if (!photo) return unwrapResponse(api.DELETE(path, { params }));

@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { Button, ConfirmationDialog } from '@/components/ui';
 import { useDeleteMenuItem } from '@/hooks/usePartnerMenu';
 import { getErrorMessage } from '@/services/api/errors';
-import type { PartnerMenuItem } from '@/services/partnerMenu';
+import type { MenuItem } from '@/services/menus';
 
 interface DeleteMenuItemButtonProps {
-  item: PartnerMenuItem;
+  item: MenuItem;
   onDeleted: () => void;
 }
 

@@ -17,14 +17,14 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSaveMenuItem } from '@/hooks/usePartnerMenu';
 import { menuItemSchema } from '@/schemas/menuItem';
 import { formatPriceInput } from '@/schemas/price';
-import type { PartnerMenuItem } from '@/services/partnerMenu';
+import type { MenuItem } from '@/services/menus';
 
 import { DeleteMenuItemButton } from './DeleteMenuItemButton';
 
 interface MenuItemFormProps {
   title: string;
   /** Omit it to create an item. */
-  item?: PartnerMenuItem;
+  item?: MenuItem;
   categoryNames: readonly string[];
 }
 

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { DishThumbnail } from '@/components/orders/DishThumbnail';
 import { ListGroup, ListRow, SectionHeader, Switch, Text } from '@/components/ui';
-import type { PartnerMenuCategory, PartnerMenuItem } from '@/services/partnerMenu';
+import type { MenuItem } from '@/services/menus';
+import type { PartnerMenuCategory } from '@/services/partnerMenu';
 import { SPACING } from '@/theme';
 import { formatMoney } from '@/utils/money';
 
@@ -12,7 +13,7 @@ import { RenameCategorySheet } from './RenameCategorySheet';
 
 interface MenuItemListProps {
   categories: readonly PartnerMenuCategory[];
-  onAvailabilityChange: (item: PartnerMenuItem, available: boolean) => void;
+  onAvailabilityChange: (item: MenuItem, available: boolean) => void;
 }
 
 export function MenuItemList({
@@ -21,7 +22,7 @@ export function MenuItemList({
 }: MenuItemListProps): ReactElement {
   const [renamedCategory, setRenamedCategory] = useState<string | null>(null);
 
-  function renderItem(item: PartnerMenuItem): ReactElement {
+  function renderItem(item: MenuItem): ReactElement {
     const price = formatMoney(item.priceCents);
     return (
       <ListRow

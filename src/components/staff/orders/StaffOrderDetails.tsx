@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { OrderLines } from '@/components/orders/OrderLines';
-import { ORDER_STATE_APPEARANCES, OrderStateBadge } from '@/components/orders/OrderStateBadge';
+import { OrderStateBadge } from '@/components/orders/OrderStateBadge';
 import {
   Badge,
   BadgeRow,
@@ -15,6 +15,7 @@ import {
 import type { StaffOrder } from '@/services/staffOrders';
 import { formatDateTime } from '@/utils/dates';
 import { describeOrderEnding } from '@/utils/orderEnding';
+import { ORDER_STATE_LABELS } from '@/utils/orderStatus';
 
 import { PaymentList } from './PaymentList';
 
@@ -26,7 +27,7 @@ function buildHistorySteps(order: StaffOrder): TimelineStep[] {
   return order.timeline.map(({ state, createdAt }) => {
     const ending = state === order.state ? describeOrderEnding(order) : undefined;
     return {
-      title: state === 'pending_payment' ? 'Placed' : ORDER_STATE_APPEARANCES[state].label,
+      title: state === 'pending_payment' ? 'Placed' : ORDER_STATE_LABELS[state],
       status: ending ? 'failed' : 'complete',
       time: formatDateTime(createdAt, order.utcOffsetMinutes),
       description: ending,
