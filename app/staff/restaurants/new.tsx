@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import { RoleGate } from '@/components/app/RoleGate';
+import { RestaurantForm } from '@/components/staffRestaurants/RestaurantForm';
+
+const TITLE = 'New restaurant';
+
+export default function NewRestaurantScreen(): ReactElement {
+  return (
+    <RoleGate requiredRole="staff" title={TITLE}>
+      <RestaurantForm title={TITLE} />
+    </RoleGate>
+  );
+}
