@@ -15,12 +15,17 @@ interface Submission {
   registrationId?: string;
 }
 
+/** The offering changed on the server. The form shows this beside the refetched offering. */
+interface OfferingRefusal {
+  offeringId: string;
+  error: ApiError;
+}
+
 interface RegistrationCheckout {
   payment: Payment;
   /** The request that the payment sheet is open for. */
   openRequest: RegistrationRequest | undefined;
-  /** Why the server refused the offering. The form shows it beside the refreshed offering. */
-  offeringError: ApiError | null;
+  refusal: OfferingRefusal | undefined;
   openSheet: (request: RegistrationRequest) => void;
   closeSheet: () => void;
 }
@@ -35,7 +40,7 @@ export function useRegistrationCheckout(
   const cancellation = useCancelRegistration();
   const [submission, setSubmission] = useState<Submission>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [offeringError, setOfferingError] = useState<ApiError | null>(null);
+  const [refusal, setRefusal] = useState<OfferingRefusal>();
 
   function startSubmission(request: RegistrationRequest): Submission {
     const nextSubmission = { request, idempotencyKey: uuid.v4() };
@@ -53,7 +58,7 @@ export function useRegistrationCheckout(
     } catch (error) {
       if (error instanceof ApiError && OFFERING_ERROR_CODES.includes(error.code)) {
         await queryClient.invalidateQueries({ queryKey: ACTIVE_OFFERINGS_KEY });
-        setOfferingError(error);
+        setRefusal({ offeringId: current.request.offeringId, error });
         setIsSheetOpen(false);
       }
       throw error;
@@ -76,7 +81,8 @@ export function useRegistrationCheckout(
       if (submission?.registrationId) cancellation.mutate(submission.registrationId);
       startSubmission(request);
     }
-    setOfferingError(null);
+    setRefusal(undefined);
+    payment.clearError();
     setIsSheetOpen(true);
   }
 
@@ -89,5 +95,5 @@ export function useRegistrationCheckout(
   }
 
   const openRequest = isSheetOpen ? submission?.request : undefined;
-  return { payment, openRequest, offeringError, openSheet, closeSheet };
+  return { payment, openRequest, refusal, openSheet, closeSheet };
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 
 import { DateField } from '@/components/dates/DateField';
@@ -37,17 +37,18 @@ const SEASON_FIELDS = [
 ] as const;
 
 export function OfferingForm({ title, offering }: OfferingFormProps): ReactElement {
-  const { form, submit, isSaving, saveError } = useOfferingForm(offering, () => leaveScreen());
+  const [isSaved, setIsSaved] = useState(false);
+  const { form, submit, isSaving, saveError } = useOfferingForm(offering, () => setIsSaved(true));
   const { control } = form;
-  const { discardDialog, allowRemoval } = useDiscardGuard(form.formState.isDirty);
+  const { discardDialog } = useDiscardGuard(form.formState.isDirty && !isSaved);
   const type = useWatch({ control, name: 'type' });
   const rules = { deps: SEASON_FIELDS.map(({ name }) => name) };
 
-  function leaveScreen(): void {
-    allowRemoval();
+  useEffect(() => {
+    if (!isSaved) return;
     showConfirmationToast('Offering saved');
     router.dismissTo('/staff/offerings');
-  }
+  }, [isSaved]);
 
   return (
     <Screen
@@ -55,7 +56,7 @@ export function OfferingForm({ title, offering }: OfferingFormProps): ReactEleme
       footer={
         <>
           <StaleEditBanner error={saveError} />
-          <Button label="Save offering" loading={isSaving} onPress={submit} />
+          <Button label="Save offering" loading={isSaving || isSaved} onPress={submit} />
         </>
       }
     >

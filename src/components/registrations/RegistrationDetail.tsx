@@ -68,6 +68,11 @@ export function RegistrationDetail({ registration, query }: RegistrationDetailPr
     onPaid: closePaymentSheet,
   });
 
+  function openPaymentSheet(): void {
+    payment.clearError();
+    setIsPaying(true);
+  }
+
   function closePaymentSheet(): void {
     setIsPaying(false);
     void query.refetch();
@@ -85,7 +90,7 @@ export function RegistrationDetail({ registration, query }: RegistrationDetailPr
         label={isConfirming ? 'Check payment' : 'Continue to payment'}
         trailingText={isConfirming ? undefined : formatMoney(registration.totalCents)}
         disabled={!isOnline}
-        onPress={() => setIsPaying(true)}
+        onPress={openPaymentSheet}
       />
     );
   }

@@ -89,7 +89,8 @@ export function RegistrationForm({ type, offerings }: RegistrationFormProps): Re
     if (!arePaymentsAvailable) return <PaymentsUnavailableBanner />;
     // The invalid field may be scrolled out of view.
     if (Object.keys(errors).length > 0) return <FieldError message="Please check the form above" />;
-    return <ErrorBanner error={checkout.offeringError} />;
+    const { refusal } = checkout;
+    return <ErrorBanner error={refusal?.offeringId === offeringId && refusal.error} />;
   }
 
   return (
