@@ -61,7 +61,7 @@ export function useSaveMenuItem(item?: MenuItem): MenuMutation<MenuItemValues> {
   return useMenuMutation(async ({ photoUrl, ...fields }: MenuItemValues) => {
     const savedItem = await (itemIdRef.current
       ? updateMenuItem(itemIdRef.current, fields)
-      : createMenuItem({ ...fields, available: true }));
+      : createMenuItem(fields));
     itemIdRef.current = savedItem.id;
 
     if (photoUrl === (item?.photoUrl ?? null)) return;
