@@ -57,9 +57,7 @@ def get_all_query_terms(words: Iterable[str]) -> list[str]:
 
 def format_prefix_query(words: Iterable[str]) -> str:
     """Return a tsquery that matches every word by prefix. Terms need no escaping."""
-    return "&".join(
-        term if is_cjk_word(term) else f"{term}:*" for term in get_all_query_terms(words)
-    )
+    return "&".join(f"{term}:*" for term in get_all_query_terms(words))
 
 
 def get_exact_name_term(words: Iterable[str]) -> str:

@@ -31,6 +31,16 @@ BEGIN
     ON CONFLICT (country, cuisine) DO UPDATE
     SET restaurant_count = stored.restaurant_count + excluded.restaurant_count;
 
+    INSERT INTO map_cells AS stored
+    SELECT country, floor(lat * 256), floor(lng * 256), delta * count(*),
+        min(lat), min(lng), max(lat), max(lng)
+    FROM unnest(changed)
+    GROUP BY 1, 2, 3 ORDER BY 1, 2, 3
+    ON CONFLICT (country, lat_index, lng_index) DO UPDATE
+    SET restaurant_count = stored.restaurant_count + excluded.restaurant_count,
+        south = least(stored.south, excluded.south), west = least(stored.west, excluded.west),
+        north = greatest(stored.north, excluded.north), east = greatest(stored.east, excluded.east);
+
     IF delta > 0 THEN
         INSERT INTO name_postings
         SELECT country, get_posting_bucket(term), sort_name, id, term, certified_until
@@ -43,6 +53,9 @@ BEGIN
         );
         DELETE FROM term_counts WHERE restaurant_count <= 0 AND (country, term) IN (
             SELECT country, unnest(tsvector_to_array(search_terms)) FROM unnest(changed)
+        );
+        DELETE FROM map_cells WHERE restaurant_count <= 0 AND (country, lat_index, lng_index) IN (
+            SELECT country, floor(lat * 256)::int, floor(lng * 256)::int FROM unnest(changed)
         );
         DELETE FROM cuisine_counts WHERE restaurant_count <= 0;
     END IF;
@@ -217,6 +230,17 @@ def create_search_tables() -> None:
         "ix_term_counts_suffix", "term_counts", ["country", sa.text('"right"(term, 2)')]
     )
     op.create_table(
+        "map_cells",
+        sa.Column("country", sa.Text(collation="C"), primary_key=True),
+        sa.Column("lat_index", sa.Integer(), primary_key=True),
+        sa.Column("lng_index", sa.Integer(), primary_key=True),
+        sa.Column("restaurant_count", sa.Integer(), nullable=False),
+        *(
+            sa.Column(edge, sa.Double(), nullable=False)
+            for edge in ("south", "west", "north", "east")
+        ),
+    )
+    op.create_table(
         "cuisine_counts",
         sa.Column("country", sa.Text(collation="C"), primary_key=True),
         sa.Column("cuisine", sa.Text(collation="C"), primary_key=True),
@@ -226,5 +250,11 @@ def create_search_tables() -> None:
 
 def downgrade() -> None:
     op.execute("DROP FUNCTION update_search_tables, index_restaurants, get_posting_bucket CASCADE")
-    for table_name in ("cuisine_counts", "term_counts", "name_postings", "restaurants"):
+    for table_name in (
+        "cuisine_counts",
+        "map_cells",
+        "term_counts",
+        "name_postings",
+        "restaurants",
+    ):
         op.drop_table(table_name)

@@ -31,6 +31,13 @@ async def create_restaurants(session, *overrides):
     await session.commit()
 
 
+async def edit_restaurant(session, restaurant, **changes):
+    for name, value in changes.items():
+        setattr(restaurant, name, value)
+    await save_restaurant(session, restaurant=restaurant)
+    await session.commit()
+
+
 def build_certificate(expiry=None):
     return {"halal_type": HalalType.CERTIFIED, "certifier": "MUIS", "cert_expiry": expiry}
 

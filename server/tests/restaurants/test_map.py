@@ -2,10 +2,13 @@ import itertools
 import random
 from datetime import date
 
+import pytest
+
 from tests.restaurants.builders import (
     build_certificate,
     create_restaurant,
     create_restaurants,
+    edit_restaurant,
     search_names,
 )
 
@@ -83,6 +86,24 @@ async def test_map_applies_the_filters_and_typo_correction(client, session):
     body = await get_markers(client, q="biryni")
 
     assert [pin["name"] for pin in body["pins"]] == ["Biryani"]
+
+
+async def test_viewport_edge_separates_adjacent_restaurants(client, session):
+    await create_restaurants(session, {"name": "Inside", "lng": 103.89999}, {"lng": 103.90001})
+
+    body = await get_markers(client)
+
+    assert ([pin["name"] for pin in body["pins"]], body["clusters"]) == (["Inside"], [])
+
+
+@pytest.mark.parametrize("change", [{"lat": 3.0}, {"is_archived": True}])
+async def test_edited_restaurant_leaves_its_cluster(client, session, change):
+    await create_restaurant(session, name="Remaining")
+    await edit_restaurant(session, await create_restaurant(session, lat=1.3022), **change)
+
+    body = await get_markers(client)
+
+    assert ([pin["name"] for pin in body["pins"]], body["clusters"]) == (["Remaining"], [])
 
 
 async def test_viewport_may_cross_the_antimeridian(client, session):

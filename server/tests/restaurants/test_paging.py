@@ -1,4 +1,4 @@
-"""More than MAX_COUNT matches are read from sorted indexes, and fewer are sorted."""
+"""Many matches are read from sorted indexes and few are sorted, so most tests try both."""
 
 import itertools
 import uuid
@@ -6,15 +6,17 @@ from datetime import date
 
 import pytest
 
-from dulang.restaurants.search.statements import MAX_COUNT
-from dulang.restaurants.storage import save_restaurant
+from dulang.restaurants.search.query import MAX_RARE_MATCH_COUNT
+from dulang.restaurants.search.results import MAX_COUNT, MAX_NEAREST_SCAN_COUNT
 from tests.restaurants.builders import (
     build_certificate,
     create_restaurant,
     create_restaurants,
+    edit_restaurant,
     search_names,
 )
 
+FREQUENT_COUNT = MAX_RARE_MATCH_COUNT + 1
 # The names in relevance order for the queries below.
 TIER_NAMES = [["Nasi Ayam"], ["Ayam Nasi", "Warung Nasi Ayam"], ["Nasihah Nasir Ayam"], ["A Stall"]]
 CERTIFICATES = [build_certificate(), build_certificate(date(2020, 1, 1)), {}]
@@ -58,7 +60,7 @@ def sort_ids(rows, get_score):
     ]
 
 
-@pytest.mark.parametrize("count", [100, MAX_COUNT + 1])
+@pytest.mark.parametrize("count", [100, FREQUENT_COUNT])
 @pytest.mark.parametrize(
     ("query", "tiers"),
     [
@@ -80,7 +82,7 @@ async def test_pages_follow_the_relevance_order(client, session, count, query, t
     assert await fetch_all_ids(client, q=query) == expected_ids
 
 
-@pytest.mark.parametrize("count", [100, MAX_COUNT + 1])
+@pytest.mark.parametrize("count", [100, FREQUENT_COUNT])
 async def test_pages_follow_the_distance_order(client, session, count):
     rows = await create_directory(session, count)
 
@@ -88,8 +90,21 @@ async def test_pages_follow_the_distance_order(client, session, count):
     assert await fetch_all_ids(client, q="nasi", lat=1.2, lng=103.859) == expected_ids
 
 
+async def test_frequent_word_is_found_beyond_many_nearer_restaurants(client, session):
+    await create_restaurants(
+        session,
+        *({"name": "Satay", "lat": 1.3 + index / 1e6} for index in range(MAX_NEAREST_SCAN_COUNT)),
+        *[{"name": "Nasi Far", "lat": 1.5}] * FREQUENT_COUNT,
+        {"name": "Nasi Near", "lat": 1.4},
+    )
+
+    names = await search_names(client, q="nasi", country="SG", lat=1.3, lng=103.859, limit=2)
+
+    assert names == ["Nasi Near", "Nasi Far"]
+
+
 async def test_filter_applies_to_a_frequent_word(client, session):
-    rows = await create_directory(session, 3 * MAX_COUNT + 3)
+    rows = await create_directory(session, FREQUENT_COUNT)
 
     ids = await fetch_all_ids(client, q="nasi", halalType="muslim_friendly")
 
@@ -97,12 +112,9 @@ async def test_filter_applies_to_a_frequent_word(client, session):
 
 
 async def test_edit_changes_the_order_for_a_frequent_word(client, session):
-    await create_directory(session, MAX_COUNT + 1)
+    await create_directory(session, FREQUENT_COUNT)
     restaurant = await create_restaurant(session, name="Zam Nasi")
-    restaurant.name = "Abang Nasi"
-    restaurant.halal_type, restaurant.certifier = "certified", "MUIS"
-    await save_restaurant(session, restaurant=restaurant)
-    await session.commit()
+    await edit_restaurant(session, restaurant, name="Abang Nasi", **build_certificate())
 
     assert await search_names(client, q="nasi", limit=2) == ["Abang Nasi", "Ayam Nasi"]
 

@@ -2,11 +2,11 @@ from datetime import date
 
 import pytest
 
-from dulang.restaurants.storage import save_restaurant
 from tests.restaurants.builders import (
     build_certificate,
     create_restaurant,
     create_restaurants,
+    edit_restaurant,
     search_names,
 )
 
@@ -126,9 +126,6 @@ async def test_word_that_matches_only_in_another_country_is_corrected(client, se
 async def test_word_that_an_edit_removed_is_corrected(client, session, change):
     await create_restaurant(session, name="Biryani")
     restaurant = await create_restaurant(session, name="Briyani")
-    for name, value in change.items():
-        setattr(restaurant, name, value)
-    await save_restaurant(session, restaurant=restaurant)
-    await session.commit()
+    await edit_restaurant(session, restaurant, **change)
 
     assert await search_names(client, q="briyani") == ["Biryani"]

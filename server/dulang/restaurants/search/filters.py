@@ -36,9 +36,9 @@ from dulang.restaurants.search.geometry import (
     get_circle_bounds,
     get_unit_vector,
 )
+from dulang.restaurants.search.query import TextQuery
 from dulang.restaurants.search.schemas import Bounds, FilterParameters
 from dulang.restaurants.text import (
-    format_prefix_query,
     get_cuisine_term,
 )
 
@@ -48,6 +48,8 @@ Conditions = tuple[Condition, ...]
 # 1970-01-01 was a Thursday.
 EPOCH_MINUTE_OF_WEEK = 3 * MINUTES_PER_DAY
 UNMATCHABLE_TERM = "?"
+# About 5 km. An area this small holds fewer restaurants than a frequent word matches.
+MAX_SMALL_AREA_DEGREES = 0.05
 
 
 def bind_parameter(name: str, type_: TypeEngine[Any]) -> ColumnElement[Any]:
@@ -93,34 +95,42 @@ IS_IN_LAT_RANGE = Restaurant.lat.between(SOUTH, NORTH)
 IS_IN_LNG_RANGE = Restaurant.lng.between(WEST, EAST)
 IS_IN_WRAPPED_LNG_RANGE = or_(Restaurant.lng >= WEST, Restaurant.lng <= EAST)
 
+BASE_CONDITIONS: Conditions = (IS_LISTED, IS_IN_COUNTRY)
+
 
 @dataclass(frozen=True)
 class SearchFilter:
     """The filters of one search in one country."""
 
     conditions: Conditions
+    # Those of `conditions` that choose the index from which all matches are read.
+    index_conditions: Conditions
     values: dict[str, Any]
 
 
 def build_filter(
-    parameters: FilterParameters, *, words: list[str], country: Country, now: datetime
+    parameters: FilterParameters, *, query: TextQuery, country: Country, now: datetime
 ) -> SearchFilter:
-    """`words` are those of `parameters.q`, after typo correction."""
-    conditions: list[Condition] = [IS_LISTED, IS_IN_COUNTRY]
+    conditions = list(BASE_CONDITIONS)
+    index_conditions = BASE_CONDITIONS
     values: dict[str, Any] = {"country": country, "now": now}
 
     if bounds := _get_bounds(parameters):
         is_wrapped = bounds.west > bounds.east
         conditions += [IS_IN_LAT_RANGE, IS_IN_WRAPPED_LNG_RANGE if is_wrapped else IS_IN_LNG_RANGE]
+        index_conditions = tuple(conditions)
         values |= bounds.model_dump()
+    if parameters.q or parameters.cuisine:
+        conditions.append(HAS_TERMS)
+        values["search_terms"] = _format_search_terms(parameters, query)
+        if query.is_rare or not bounds or bounds.north - bounds.south > MAX_SMALL_AREA_DEGREES:
+            index_conditions = (IS_IN_COUNTRY, HAS_TERMS)
     if parameters.accepts_pre_orders:
         conditions.append(ACCEPTS_PRE_ORDERS)
+        index_conditions = (IS_IN_COUNTRY, ACCEPTS_PRE_ORDERS)
     if parameters.halal_type:
         is_certified = parameters.halal_type is HalalType.CERTIFIED
         conditions.append(IS_CERTIFIED if is_certified else IS_MUSLIM_FRIENDLY)
-    if parameters.q or parameters.cuisine:
-        conditions.append(HAS_TERMS)
-        values["search_terms"] = _format_search_terms(parameters, words)
     if location := parameters.location:
         values["origin"] = get_unit_vector(location)
     if parameters.radius:
@@ -128,18 +138,13 @@ def build_filter(
         values["max_chord"] = convert_km_to_chord(parameters.radius)
     if parameters.open_now:
         conditions.append(IS_OPEN)
-    return SearchFilter(tuple(conditions), values)
+    return SearchFilter(tuple(conditions), index_conditions, values)
 
 
-def choose_index(conditions: Conditions) -> Conditions:
-    """Return `conditions` in a form that reads all matches from the most selective index."""
-    if HAS_TERMS not in set(conditions):
-        return conditions
-    return (
-        IS_IN_COUNTRY,
-        HAS_TERMS,
-        combine_as_row_filter(tuple(c for c in conditions if c is not HAS_TERMS)),
-    )
+def combine_for_lookup(conditions: Conditions, index_conditions: Conditions) -> Condition:
+    """Combine `conditions` so that only `index_conditions` can use an index."""
+    row_conditions = tuple(item for item in conditions if item not in set(index_conditions))
+    return and_(*index_conditions, combine_as_row_filter(row_conditions))
 
 
 def _get_bounds(parameters: FilterParameters) -> Bounds | None:
@@ -148,10 +153,10 @@ def _get_bounds(parameters: FilterParameters) -> Bounds | None:
     return parameters.viewport
 
 
-def _format_search_terms(parameters: FilterParameters, words: list[str]) -> str:
+def _format_search_terms(parameters: FilterParameters, query: TextQuery) -> str:
     operands = []
     if parameters.q:
-        operands.append(format_prefix_query(words) or UNMATCHABLE_TERM)
+        operands.append(query.format_tsquery() or UNMATCHABLE_TERM)
     if parameters.cuisine:
         operands.append(get_cuisine_term(parameters.cuisine))
     return "&".join(operands)

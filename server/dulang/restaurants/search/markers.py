@@ -1,15 +1,11 @@
 """Represents every match in a viewport as a pin or as part of a cluster."""
 
 from datetime import datetime
-from functools import lru_cache, reduce
-from typing import Any
+from functools import reduce
 
-from sqlalchemy import Double, Select, bindparam, func, select, true
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dulang.restaurants.certificates import get_halal_status
-from dulang.restaurants.models import Restaurant
 from dulang.restaurants.search import filters
 from dulang.restaurants.search.clusters import (
     Group,
@@ -18,7 +14,13 @@ from dulang.restaurants.search.clusters import (
     merge_groups,
     merge_overlapping_groups,
 )
-from dulang.restaurants.search.filters import Conditions, SearchFilter, bind_parameter
+from dulang.restaurants.search.filters import SearchFilter
+from dulang.restaurants.search.map_statements import (
+    SUMMARY_STATEMENT,
+    build_grid_statement,
+    build_pin_statement,
+)
+from dulang.restaurants.search.models import MAP_CELL_SIZE
 from dulang.restaurants.search.query import parse_query
 from dulang.restaurants.search.schemas import (
     Bounds,
@@ -28,9 +30,13 @@ from dulang.restaurants.search.schemas import (
     MapPin,
     MapResponse,
 )
-from dulang.restaurants.search.statements import STATEMENT_CACHE_SIZE
 
 WORLD_CELL_SIZE = 256.0
+WORLD_BOUNDS = {"south": -90, "west": -180, "north": 90, "east": 180}
+UNFILTERED_CONDITIONS = {
+    filters.BASE_CONDITIONS,
+    (*filters.BASE_CONDITIONS, filters.IS_IN_LAT_RANGE, filters.IS_IN_LNG_RANGE),
+}
 
 
 async def get_markers(
@@ -60,7 +66,7 @@ async def _build_filters(
 ) -> list[SearchFilter]:
     query = await parse_query(connection, text=parameters.q, countries=parameters.countries)
     return [
-        filters.build_filter(parameters, words=query.words, country=country, now=now)
+        filters.build_filter(parameters, query=query, country=country, now=now)
         for country in parameters.countries
     ]
 
@@ -70,8 +76,12 @@ async def _fetch_groups(
 ) -> list[Group]:
     groups: list[Group] = []
     for search_filter in search_filters:
-        statement = _build_grid_statement(search_filter.conditions)
-        rows = await connection.execute(statement, search_filter.values | {"cell_size": cell_size})
+        statement = build_grid_statement(search_filter.conditions, search_filter.index_conditions)
+        if cell_size >= MAP_CELL_SIZE and search_filter.conditions in UNFILTERED_CONDITIONS:
+            statement = SUMMARY_STATEMENT
+        rows = await connection.execute(
+            statement, WORLD_BOUNDS | search_filter.values | {"cell_size": cell_size}
+        )
         groups += map(Group._make, rows)
     return groups
 
@@ -87,7 +97,7 @@ async def _fetch_pins(
     }
     pins: list[MapPin] = []
     for search_filter in search_filters:
-        statement = _build_pin_statement(search_filter.conditions)
+        statement = build_pin_statement(search_filter.conditions)
         for row in await connection.execute(statement, search_filter.values | edges):
             halal_status = get_halal_status(row.halal_type, row.cert_expires_at, now)
             pins.append(MapPin(halal_status=halal_status, **row._asdict()))
@@ -101,51 +111,3 @@ def _build_cluster(group: Group) -> MapCluster:
         lng=group.lng,
         bounds=Bounds.model_validate(group),
     )
-
-
-@lru_cache(STATEMENT_CACHE_SIZE)
-def _build_grid_statement(conditions: Conditions) -> Select[Any]:
-    """Aggregate the matches into one Group for each grid cell."""
-    lat, lng = Restaurant.lat, Restaurant.lng
-    cell_size = bind_parameter("cell_size", Double())
-    return (
-        select(
-            func.count(),
-            func.avg(lat),
-            func.avg(lng),
-            func.min(lat),
-            func.min(lng),
-            func.max(lat),
-            func.max(lng),
-        )
-        .where(*filters.choose_index(conditions))
-        .group_by(func.floor(lat / cell_size), func.floor(lng / cell_size))
-    )
-
-
-@lru_cache(STATEMENT_CACHE_SIZE)
-def _build_pin_statement(conditions: Conditions) -> Select[Any]:
-    """Look up the one match inside each of the given rectangles."""
-    edges = [bindparam(f"{edge}_edges", type_=ARRAY(Double)) for edge in Bounds.model_fields]
-    bounds = func.unnest(*edges).table_valued(*Bounds.model_fields).render_derived()
-    pin = (
-        select(
-            Restaurant.id,
-            Restaurant.name,
-            Restaurant.country,
-            Restaurant.lat,
-            Restaurant.lng,
-            Restaurant.halal_type,
-            Restaurant.cert_expires_at,
-        )
-        .where(
-            filters.IS_LISTED,
-            filters.IS_IN_COUNTRY,
-            Restaurant.lat.between(bounds.c.south, bounds.c.north),
-            Restaurant.lng.between(bounds.c.west, bounds.c.east),
-            filters.combine_as_row_filter(conditions),
-        )
-        .limit(1)
-        .lateral()
-    )
-    return select(pin).join_from(bounds, pin, true())

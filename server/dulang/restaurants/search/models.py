@@ -9,6 +9,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from dulang.core.database import Base
 
+# In degrees, about 430 m. The trigger function uses the same value.
+MAP_CELL_SIZE = 1 / 256
+
 # In the C collation a prefix is a contiguous index range, and SQL sorts as Python does.
 TextKey = Annotated[str, mapped_column(Text(collation="C"), primary_key=True)]
 
@@ -41,6 +44,21 @@ class TermCount(Base):
     term: Mapped[TextKey]
     restaurant_count: Mapped[int]
     name_count: Mapped[int]
+
+
+class MapCell(Base):
+    """The restaurants in one square of MAP_CELL_SIZE. A removal does not shrink the bounds."""
+
+    __tablename__ = "map_cells"
+
+    country: Mapped[TextKey]
+    lat_index: Mapped[int] = mapped_column(primary_key=True)
+    lng_index: Mapped[int] = mapped_column(primary_key=True)
+    restaurant_count: Mapped[int]
+    south: Mapped[float]
+    west: Mapped[float]
+    north: Mapped[float]
+    east: Mapped[float]
 
 
 class CuisineCount(Base):

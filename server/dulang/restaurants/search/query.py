@@ -22,20 +22,27 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dulang.core.countries import Country
 from dulang.restaurants.search.models import TermCount
-from dulang.restaurants.text import get_all_query_terms, split_words
+from dulang.restaurants.text import format_prefix_query, get_all_query_terms, split_words
 
 MIN_LENGTH_FOR_ONE_TYPO = 4
 MIN_LENGTH_FOR_TWO_TYPOS = 7
+MAX_COMPLETION_COUNT = 8
+MAX_RARE_MATCH_COUNT = 1000
 LAST_CHARACTER = "\U0010ffff"
 
 
 @dataclass(frozen=True)
 class TermFrequency:
+    """How many restaurants have a term. A sum counts a restaurant once for each matching word."""
+
     term: str
-    # The restaurants whose name has the term as a whole word, and as a prefix.
-    word_count: int
-    prefix_count: int
-    has_matches: bool
+    name_word_count: int
+    name_prefix_sum: int
+    # The bounds of the number of restaurants that have the prefix in any field.
+    min_match_count: int
+    max_match_count: int
+    # The stored terms with this prefix; None unless there are 1 to MAX_COMPLETION_COUNT.
+    completions: list[str] | None
 
 
 @dataclass(frozen=True)
@@ -43,6 +50,20 @@ class TextQuery:
     words: list[str]
     frequencies: list[TermFrequency]
     is_corrected: bool = False
+
+    @property
+    def is_rare(self) -> bool:
+        """Whether the matches are so few that reading all of them is the fastest plan."""
+        return any(item.max_match_count <= MAX_RARE_MATCH_COUNT for item in self.frequencies)
+
+    def format_tsquery(self) -> str:
+        """Spell out completions where possible: GIN skips through whole terms, but not prefixes."""
+        return "&".join(
+            f"({'|'.join(item.completions)})"
+            if item.completions
+            else format_prefix_query([item.term])
+            for item in self.frequencies
+        )
 
 
 def _has_prefix(prefix: ColumnElement[Any]) -> ColumnElement[bool]:
@@ -63,7 +84,9 @@ _counts = (
             func.sum(TermCount.name_count).filter(TermCount.term == _query_term.c.term), 0
         ),
         func.coalesce(func.sum(TermCount.name_count), 0),
-        func.count() > 0,
+        func.coalesce(func.max(TermCount.restaurant_count), 0),
+        func.coalesce(func.sum(TermCount.restaurant_count), 0),
+        case((func.count() <= MAX_COMPLETION_COUNT, func.array_agg(TermCount.term))),
     )
     .where(_has_prefix(_query_term.c.term))
     .lateral()
@@ -98,7 +121,7 @@ async def parse_query(
     """Split `text` into words, and correct each word that matches nothing in `countries`."""
     words = split_words(text)
     frequencies = await _fetch_frequencies(connection, words, countries)
-    unmatched_terms = {frequency.term for frequency in frequencies if not frequency.has_matches}
+    unmatched_terms = {item.term for item in frequencies if item.max_match_count == 0}
     corrected_words = [
         await _correct_word(connection, word, countries) if word in unmatched_terms else word
         for word in words

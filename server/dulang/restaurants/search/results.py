@@ -12,17 +12,20 @@ from dulang.core.pagination import decode_cursor, encode_cursor
 from dulang.restaurants.models import HalalType
 from dulang.restaurants.schemas import RestaurantResponse
 from dulang.restaurants.search import statements
-from dulang.restaurants.search.filters import SearchFilter, build_filter
+from dulang.restaurants.search.filters import BASE_CONDITIONS, HAS_TERMS, SearchFilter, build_filter
 from dulang.restaurants.search.geometry import convert_chord_to_km
 from dulang.restaurants.search.query import LAST_CHARACTER, TextQuery, parse_query
 from dulang.restaurants.search.schemas import RestaurantPage, RestaurantSearchParameters
-from dulang.restaurants.search.statements import MAX_COUNT, Ordering, Tier, get_rank
+from dulang.restaurants.search.statements import Ordering, Tier, get_rank
 from dulang.restaurants.text import (
     format_prefix_query,
     get_all_query_terms,
     get_exact_name_term,
-    is_cjk_word,
 )
+
+MAX_COUNT = 200
+# Beyond this many of the nearest restaurants, the matches are probably in another area.
+MAX_NEAREST_SCAN_COUNT = 2000
 
 ResultRow = Row[*tuple[Any, ...]]
 TermRange = tuple[str, str]
@@ -48,7 +51,7 @@ async def search_restaurants(
     rows: list[ResultRow] = []
     total_count = 0
     for country in parameters.countries:
-        search_filter = build_filter(parameters, words=query.words, country=country, now=now)
+        search_filter = build_filter(parameters, query=query, country=country, now=now)
         search = _CountrySearch(connection, parameters, query, search_filter, last_key)
         country_rows, match_count = await search.fetch_rows()
         rows += country_rows
@@ -80,9 +83,10 @@ class _CountrySearch:
         self._connection = connection
         self._query = query
         self._conditions = search_filter.conditions
+        self._index_conditions = search_filter.index_conditions
         self._values = search_filter.values | _get_tier_values(query.words) | last_key._asdict()
         self._last_key = last_key
-        self._halal_type = parameters.halal_type
+        self._parameters = parameters
         # One extra row shows whether there is a next page.
         self._limit = parameters.limit + 1
         self._ordering = Ordering.RELEVANCE if query.words else Ordering.NAME
@@ -90,18 +94,44 @@ class _CountrySearch:
             self._ordering = Ordering.DISTANCE
 
     async def fetch_rows(self) -> tuple[list[ResultRow], int]:
-        """Return the rows after the cursor, and the match count up to MAX_COUNT + 1."""
+        """Return the rows after the cursor, and a match count that is exact up to MAX_COUNT."""
+        if self._query.is_rare:
+            return await self._sort_matches()
+        if not self._is_count_above_maximum():
+            rows, match_count = await self._sort_matches(MAX_COUNT)
+            if match_count <= MAX_COUNT:
+                return rows, match_count
+        if self._ordering is Ordering.DISTANCE:
+            return await self._scan_nearest(), MAX_COUNT + 1
+        return await self._scan_ranks(), MAX_COUNT + 1
+
+    def _is_count_above_maximum(self) -> bool:
+        """Whether the stored frequency shows it: the search is one term in one country."""
+        return (
+            self._parameters.country is not None
+            and not self._parameters.cuisine
+            and set(self._conditions) == {*BASE_CONDITIONS, HAS_TERMS}
+            and len(self._query.frequencies) == 1
+            and self._query.frequencies[0].min_match_count > MAX_COUNT
+        )
+
+    async def _sort_matches(
+        self, max_match_count: int | None = None
+    ) -> tuple[list[ResultRow], int]:
         statement = statements.build_sorting_statement(
-            self._conditions, self._ordering, self._limit
+            self._conditions, self._index_conditions, self._ordering, self._limit, max_match_count
+        )
+        rows = (await self._connection.execute(statement, self._values)).all()
+        return [row for row in rows if row.id is not None], rows[0].match_count
+
+    async def _scan_nearest(self) -> list[ResultRow]:
+        statement = statements.build_nearest_statement(
+            self._conditions, self._limit, MAX_NEAREST_SCAN_COUNT
         )
         rows = list(await self._connection.execute(statement, self._values))
-        match_count = rows[0].match_count
-        if match_count <= MAX_COUNT:
-            return [row for row in rows if row.id is not None], match_count
-        if self._ordering is Ordering.DISTANCE:
-            statement = statements.build_nearest_statement(self._conditions, self._limit)
-            return list(await self._connection.execute(statement, self._values)), match_count
-        return await self._scan_ranks(), match_count
+        if len(rows) < self._limit:
+            rows, _ = await self._sort_matches()
+        return rows
 
     async def _scan_ranks(self) -> list[ResultRow]:
         rows: list[ResultRow] = []
@@ -128,24 +158,24 @@ class _CountrySearch:
         return list(await self._connection.execute(statement, values))
 
     def _get_certificate_states(self) -> list[bool]:
-        return [self._halal_type is HalalType.CERTIFIED] if self._halal_type else [True, False]
+        halal_type = self._parameters.halal_type
+        return [halal_type is HalalType.CERTIFIED] if halal_type else [True, False]
 
 
 def _iterate_tiers(query: TextQuery) -> Iterator[tuple[Tier, TermRange | None]]:
     """Yield each tier that can have matches, with the rarest name terms that cover it, if any."""
     if query.words:
-        rarest = min(query.frequencies, key=lambda frequency: frequency.word_count)
-        if rarest.word_count:
+        rarest = min(query.frequencies, key=lambda frequency: frequency.name_word_count)
+        if rarest.name_word_count:
             exact_name = get_exact_name_term(query.words)
             yield Tier.EXACT_NAME, (exact_name, exact_name)
             yield Tier.NAME_WORDS, (rarest.term, rarest.term)
 
-        rarest = min(query.frequencies, key=lambda frequency: frequency.prefix_count)
+        rarest = min(query.frequencies, key=lambda frequency: frequency.name_prefix_sum)
         has_longer_words = any(
-            frequency.prefix_count > frequency.word_count and not is_cjk_word(frequency.term)
-            for frequency in query.frequencies
+            frequency.name_prefix_sum > frequency.name_word_count for frequency in query.frequencies
         )
-        if rarest.prefix_count and has_longer_words:
+        if rarest.name_prefix_sum and has_longer_words:
             # The words that start with a single letter are spread over many buckets.
             term_range = (rarest.term, rarest.term + LAST_CHARACTER)
             yield Tier.NAME_PREFIXES, term_range if len(rarest.term) > 1 else None
@@ -168,7 +198,7 @@ def _get_sort_key(row: ResultRow) -> SortKey:
 def _build_item(
     row: ResultRow, parameters: RestaurantSearchParameters, now: datetime
 ) -> RestaurantResponse:
-    columns = row._asdict()
+    columns = dict(zip(statements.RESULT_FIELD_NAMES, row, strict=False))
     if parameters.lat is not None:
         columns["distance_km"] = round(convert_chord_to_km(row.score), 3)
     return RestaurantResponse.from_columns(columns, now)

@@ -31,9 +31,9 @@ from dulang.restaurants.search.filters import (
 )
 from dulang.restaurants.search.models import NamePosting
 
-# The most matches that are counted, and the most that are sorted for one request.
-MAX_COUNT = 500
 STATEMENT_CACHE_SIZE = 256
+# The leading fields of every result row.
+RESULT_FIELD_NAMES = ("score", "sort_name", *(column.name for column in RESPONSE_COLUMNS))
 
 
 class Tier(IntEnum):
@@ -82,21 +82,31 @@ LAST_KEY = tuple_(LAST_SCORE, LAST_NAME, LAST_ID)
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)
-def build_sorting_statement(conditions: Conditions, ordering: Ordering, limit: int) -> Select[Any]:
-    """Count the matches up to MAX_COUNT + 1 and, if there are at most MAX_COUNT, sort them.
+def build_sorting_statement(
+    conditions: Conditions,
+    index_conditions: Conditions,
+    ordering: Ordering,
+    limit: int,
+    max_match_count: int | None,
+) -> Select[Any]:
+    """Count the matches and sort them, but stop counting and sort none above `max_match_count`.
 
     With no restaurant to return, the result is one row that has only `match_count`.
     """
-    matches = (
-        select(SCORES[ordering].label("score"), Restaurant.sort_name, Restaurant.id)
-        .where(*filters.choose_index(conditions))
-        .limit(_inline(MAX_COUNT + 1))
-        .cte("matches")
+    lookup = select(SCORES[ordering].label("score"), Restaurant.sort_name, Restaurant.id).where(
+        filters.combine_for_lookup(conditions, index_conditions)
     )
+    if max_match_count:
+        lookup = lookup.limit(_inline(max_match_count + 1))
+        if index_conditions is filters.BASE_CONDITIONS:
+            # Selects the name index. A table scan is slow for a country with few restaurants.
+            lookup = lookup.order_by(Restaurant.sort_name)
+    matches = lookup.cte("matches")
     total = select(func.count().label("match_count")).select_from(matches).subquery()
+    is_complete = total.c.match_count <= _inline(max_match_count) if max_match_count else true()
     page = (
         select(matches)
-        .where(total.c.match_count <= _inline(MAX_COUNT), tuple_(*matches.c) > LAST_KEY)
+        .where(is_complete, tuple_(*matches.c) > LAST_KEY)
         .order_by(*matches.c)
         .limit(_inline(limit))
         .lateral()
@@ -111,18 +121,23 @@ def build_sorting_statement(conditions: Conditions, ordering: Ordering, limit: i
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)
-def build_nearest_statement(conditions: Conditions, limit: int) -> Select[Any]:
-    """Read the position index outwards from the origin until `limit` rows match."""
+def build_nearest_statement(conditions: Conditions, limit: int, max_scan_count: int) -> Select[Any]:
+    """Read the position index outwards until `limit` rows match or `max_scan_count` are read."""
     is_after_cursor = tuple_(filters.DISTANCE, Restaurant.sort_name, Restaurant.id) > LAST_KEY
-    nearest = (
+    is_match = combine_as_row_filter((*conditions, is_after_cursor))
+    # The index orders by distance only, so ties are kept until the outer query has sorted them.
+    scan = (
         _select_results(filters.DISTANCE)
-        .where(
-            filters.IS_LISTED,
-            filters.IS_IN_COUNTRY,
-            combine_as_row_filter((*conditions, is_after_cursor)),
-        )
-        # The index orders by distance only, so the outer query sorts the ties.
+        .add_columns(is_match.label("is_match"))
+        .where(*filters.BASE_CONDITIONS)
         .order_by(filters.DISTANCE)
+        .fetch(_inline(max_scan_count), with_ties=True)
+        .subquery()
+    )
+    nearest = (
+        select(scan)
+        .where(scan.c.is_match)
+        .order_by(scan.c.score)
         .fetch(_inline(limit), with_ties=True)
         .subquery()
     )
