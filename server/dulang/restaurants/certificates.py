@@ -2,6 +2,7 @@
 
 from datetime import UTC, date, datetime, time, timedelta
 from enum import StrEnum
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 from dulang.restaurants.models import HalalType
@@ -16,6 +17,7 @@ class HalalStatus(StrEnum):
     MUSLIM_FRIENDLY = "muslim_friendly"
 
 
+@lru_cache(maxsize=4096)
 def get_expiry_instant(cert_expiry: date | None, timezone: str) -> datetime | None:
     """Return the first invalid instant: the midnight in `timezone` that ends `cert_expiry`."""
     if cert_expiry is None:

@@ -6,6 +6,7 @@ the next day, so ["00:00", "00:00"] is the whole day. A day without intervals is
 
 from collections.abc import Iterator
 from datetime import datetime
+from functools import cache
 from typing import Annotated, Literal, get_args
 from zoneinfo import ZoneInfo
 
@@ -67,5 +68,6 @@ def get_utc_offset_minutes(timezone: str, instant: datetime) -> int:
     return int(offset.total_seconds()) // 60
 
 
+@cache
 def _parse_minutes(clock_time: str) -> int:
     return int(clock_time[:2]) * 60 + int(clock_time[3:])

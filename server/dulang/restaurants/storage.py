@@ -23,7 +23,7 @@ from dulang.restaurants.text import (
     split_words,
 )
 
-BATCH_SIZE = 2000
+BATCH_SIZE = 4000
 # Keeps an index entry below PostgreSQL's limit of 2,704 bytes.
 MAX_SORT_NAME_LENGTH = 100
 DEFAULT_VALUES = {
@@ -105,7 +105,8 @@ def _build_upsert_statement() -> Insert:
     rows = func.json_populate_recordset(
         literal_column(f"NULL::{table.name}"), cast(bindparam("rows", type_=Text), JSON)
     ).table_valued(*names)
-    statement = insert(table).from_select(names, select(rows))
+    # Ids are random. Rows that arrive sorted by position make the GiST index split unevenly.
+    statement = insert(table).from_select(names, select(rows).order_by(rows.c.id))
     return statement.on_conflict_do_update(
         index_elements=[table.c.id],
         set_={name: statement.excluded[name] for name in names if name != "id"},

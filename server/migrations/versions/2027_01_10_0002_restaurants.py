@@ -81,9 +81,10 @@ BEGIN
         SELECT array_agg(o::restaurants) FILTER (WHERE NOT o.is_archived),
             array_agg(n::restaurants) FILTER (WHERE NOT n.is_archived)
         INTO removed, added
-        FROM old_rows o JOIN new_rows n USING (id)
+        -- A full join is never a nested loop, which a plan cached for one row would otherwise be.
+        FROM old_rows o FULL JOIN new_rows n USING (id)
         WHERE (o.is_archived, o.sort_name, o.name_terms, o.search_terms, o.cuisines)
-            <> (n.is_archived, n.sort_name, n.name_terms, n.search_terms, n.cuisines)
+            IS DISTINCT FROM (n.is_archived, n.sort_name, n.name_terms, n.search_terms, n.cuisines)
             OR (o.certified_until, o.lat, o.lng) <> (n.certified_until, n.lat, n.lng);
     END IF;
     IF removed IS NOT NULL OR added IS NOT NULL THEN

@@ -1,0 +1,17 @@
+import pytest
+from sqlalchemy import text
+
+# The timeout makes the call wait until the backend has exited.
+TERMINATE_OTHER_BACKENDS = text(
+    "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
+    "WHERE datname = current_database() AND pid <> pg_backend_pid() AND usename = current_user"
+)
+
+
+@pytest.mark.parametrize("path", ["/health", "/restaurants"])
+async def test_request_succeeds_after_idle_connections_are_cut(client, session, path):
+    await session.connection()
+    await client.get(path)
+    assert (await session.scalars(TERMINATE_OTHER_BACKENDS)).all()
+
+    assert (await client.get(path)).status_code == 200
