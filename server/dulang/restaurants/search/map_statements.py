@@ -56,7 +56,7 @@ def build_grid_statement(conditions: Conditions, index_conditions: Conditions) -
     )
 
 
-def _build_summary_statement() -> Select[Any]:
+def _build_summary_statement() -> Select[*tuple[Any, ...]]:
     """Like the grid statement without filters, but add up the stored MapCell rows.
 
     Only a cell that the viewport's edge crosses is counted from its restaurants.
@@ -64,7 +64,8 @@ def _build_summary_statement() -> Select[Any]:
     is_candidate = and_(
         MapCell.country == bind_parameter("country", Text()),
         MapCell.lat_index.between(
-            *(cast(func.floor(edge / MAP_CELL_SIZE), Integer) for edge in (SOUTH, NORTH))
+            cast(func.floor(SOUTH / MAP_CELL_SIZE), Integer),
+            cast(func.floor(NORTH / MAP_CELL_SIZE), Integer),
         ),
         MapCell.east >= WEST,
         MapCell.west <= EAST,

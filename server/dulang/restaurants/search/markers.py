@@ -3,6 +3,7 @@
 from datetime import datetime
 from functools import reduce
 
+from sqlalchemy import Executable
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dulang.restaurants.certificates import get_halal_status
@@ -76,7 +77,9 @@ async def _fetch_groups(
 ) -> list[Group]:
     groups: list[Group] = []
     for search_filter in search_filters:
-        statement = build_grid_statement(search_filter.conditions, search_filter.index_conditions)
+        statement: Executable = build_grid_statement(
+            search_filter.conditions, search_filter.index_conditions
+        )
         if cell_size >= MAP_CELL_SIZE and search_filter.conditions in UNFILTERED_CONDITIONS:
             statement = SUMMARY_STATEMENT
         rows = await connection.execute(
