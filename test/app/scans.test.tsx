@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { useScanHistoryStore } from '@/stores/scanHistoryStore';
+
+import { BARCODE, buildCertifiedProduct, buildProduct, seedScan } from '../support/products';
+import { advanceTime, renderApp } from '../support/render';
+
+test('shows a certificate that expires after the scan as expired', async () => {
+  seedScan(buildCertifiedProduct({ certExpiresAt: new Date(Date.now() + 30_000).toISOString() }));
+  await renderApp('/scans');
+  expect(await screen.findByText('Halal certified')).toBeOnTheScreen();
+  await advanceTime(60_000);
+  expect(screen.getByText('Certificate expired')).toBeOnTheScreen();
+  expect(screen.getByText('When scanned: Halal certified')).toBeOnTheScreen();
+});
+
+test('lists a barcode that was not in the database', async () => {
+  useScanHistoryStore.getState().recordScan(BARCODE, { product: null, fetchedAt: Date.now() });
+  await renderApp('/scans');
+  expect(await screen.findByRole('button', { name: /Not in database yet/ })).toHaveTextContent(
+    new RegExp(BARCODE)
+  );
+});
+
+test('clears the history after confirmation, also across a restart', async () => {
+  seedScan(buildProduct());
+  const app = await renderApp('/scans');
+  await app.events.press(await screen.findByRole('button', { name: 'Clear' }));
+  await app.events.press(await screen.findByRole('button', { name: 'Clear history' }));
+  expect(await screen.findByText('No scans yet')).toBeOnTheScreen();
+  await app.restart('/scans');
+  expect(await screen.findByText('No scans yet')).toBeOnTheScreen();
+});
