@@ -17,6 +17,7 @@ export default function ScanScreen(): ReactElement {
   const [isEntryOpen, setIsEntryOpen] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const cameraState = hasCameraFailed ? 'failed' : permission.state;
+  if (cameraState === undefined) return <Screen />;
 
   function openEntry(): void {
     scanner.dismissFailure();
@@ -27,11 +28,10 @@ export default function ScanScreen(): ReactElement {
 
   return (
     <>
-      {cameraState === undefined || cameraState === 'granted' ? (
+      {cameraState === 'granted' ? (
         <Screen edgeToEdge scrollable={false}>
           <Viewfinder
             title={TITLE}
-            isCameraAllowed={cameraState === 'granted'}
             onScan={(text) => !isEntryOpen && scanner.handleCameraScan(text)}
             onMountError={() => setHasCameraFailed(true)}
           >

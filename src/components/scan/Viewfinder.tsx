@@ -11,19 +11,12 @@ import { COLORS, RADII, SCREEN_GUTTER, SPACING } from '@/theme';
 
 interface ViewfinderProps extends Pick<BarcodeViewProps, 'onScan' | 'onMountError'> {
   title: string;
-  /** False while the permission is being read. */
-  isCameraAllowed: boolean;
   /** The content of the bottom panel. */
   children: ReactNode;
 }
 
 /** The full-screen camera with its frame, close button and torch. */
-export function Viewfinder({
-  title,
-  isCameraAllowed,
-  children,
-  ...cameraHandlers
-}: ViewfinderProps): ReactElement {
+export function Viewfinder({ title, children, ...cameraHandlers }: ViewfinderProps): ReactElement {
   const { BarcodeView } = useAdapters().camera;
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -32,9 +25,7 @@ export function Viewfinder({
   return (
     <View style={[styles.container, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       {isFocused && <StatusBar style="light" />}
-      {isCameraAllowed && (
-        <BarcodeView isTorchOn={isTorchOn} {...cameraHandlers} style={StyleSheet.absoluteFill} />
-      )}
+      <BarcodeView isTorchOn={isTorchOn} {...cameraHandlers} style={StyleSheet.absoluteFill} />
       <View style={styles.topBar}>
         <IconButton variant="filled" icon="close" label="Close scanner" onPress={router.back} />
         <Text variant="heading" tone="inverse" align="center" style={styles.title}>
