@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { ErrorBanner } from '@/components/app/ErrorBanner';
 import { AutomaticCheck } from '@/components/products/AutomaticCheck';
 import { MarkedIngredients } from '@/components/products/MarkedIngredients';
-import { Banner, Button, FormTextField, Screen, Text } from '@/components/ui';
+import { Banner, Button, FormTextField, Screen, StateView, Text } from '@/components/ui';
 import { useIngredientCheck } from '@/hooks/useIngredientCheck';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { ingredientCheckSchema } from '@/schemas/ingredientCheck';
@@ -66,12 +66,11 @@ export default function IngredientsScreen(): ReactElement {
         name="text"
         label="Ingredients or E number"
         placeholder="Sugar, gelatine, E471…"
-        hint={check ? undefined : 'Type or paste the list as the pack prints it, or one E number.'}
         multiline
         autoCapitalize="none"
         autoCorrect={false}
       />
-      {check && (
+      {check ? (
         <>
           <AutomaticCheck check={check} />
           {check.flags.length > 0 && <MarkedIngredients text={submittedText} flags={check.flags} />}
@@ -79,6 +78,13 @@ export default function IngredientsScreen(): ReactElement {
             {PRODUCT_DISCLAIMER}
           </Text>
         </>
+      ) : (
+        <StateView
+          illustration="label"
+          tint="green"
+          title="What's in it?"
+          message="Type or paste the list as the pack prints it, or one E number. We flag what may not be Halal."
+        />
       )}
     </Screen>
   );

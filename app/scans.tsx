@@ -4,7 +4,14 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ScanRow } from '@/components/products/ScanRow';
-import { Button, Card, ConfirmationDialog, ListSkeleton, Screen, StateView } from '@/components/ui';
+import {
+  Card,
+  ConfirmationDialog,
+  IconButton,
+  ListSkeleton,
+  Screen,
+  StateView,
+} from '@/components/ui';
 import { useIsHydrated } from '@/stores/persistence';
 import { useScanHistoryStore } from '@/stores/scanHistoryStore';
 import { SCREEN_GUTTER, SPACING } from '@/theme';
@@ -39,7 +46,12 @@ export default function ScanHistoryScreen(): ReactElement {
       scrollable={false}
       padded={false}
       headerRight={
-        <Button variant="link" label="Clear" onPress={() => setIsConfirmationOpen(true)} />
+        <IconButton
+          variant="plain"
+          icon="trash-outline"
+          label="Clear"
+          onPress={() => setIsConfirmationOpen(true)}
+        />
       }
     >
       <FlashList

@@ -23,8 +23,8 @@ test("a guest's product report reaches staff, who fix the product and resolve it
   await reportCard.click();
   await expect(staffPage.getByText('The pack says Pandan.').last()).toBeVisible();
   await staffPage.getByRole('button', { name: 'Edit product' }).click();
-  await staffPage.getByRole('textbox', { name: /^(Product name|Name)$/ }).fill(`Pandan ${name}`);
-  await staffPage.getByRole('button', { name: /^Save/ }).click();
+  await staffPage.getByLabel('Product name').fill(`Pandan ${name}`);
+  await staffPage.getByRole('button', { name: 'Save product' }).click();
   await expect(staffPage.getByRole('group', { name: 'Listing' })).toContainText(`Pandan ${name}`);
 
   await staffPage.getByRole('button', { name: 'Resolve' }).click();

@@ -124,7 +124,7 @@ describe('an online scan', () => {
     const replies = { [PRODUCT_ROUTE]: createDelayedReply(buildProduct()) };
     const app = await renderScanner({ replies });
     await scanBarcode();
-    await app.pressButton('Scan history');
+    act(() => router.push('/scans'));
     expect(await screen.findByText('Fruit Gummies')).toBeOnTheScreen();
     expect(app.getPathname()).toBe('/scans');
   });

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AutomaticCheck } from '@/components/products/AutomaticCheck';
+import { CheckIngredientsLink } from '@/components/products/CheckIngredientsLink';
 import { IngredientFlagList } from '@/components/products/IngredientFlagList';
 import { MarkedIngredients } from '@/components/products/MarkedIngredients';
 import { Banner } from '@/components/ui';
@@ -36,10 +36,13 @@ export function ProductIngredients({ product }: ProductIngredientsProps): ReactE
           marks={markedSpans.map((span) => ({ ...span, tone: appearance.tone }))}
         />
       ) : (
-        <Banner
-          title="We don't have the ingredient list."
-          action={{ label: 'Check ingredients', onPress: () => router.push('/ingredients') }}
-        />
+        <>
+          <Banner
+            title="We don't have the ingredient list."
+            message="Add photos of the pack, or type its list for an automatic check."
+          />
+          <CheckIngredientsLink />
+        </>
       )}
     </>
   );

@@ -15,6 +15,7 @@ import {
   SectionHeader,
   showConfirmationToast,
   Text,
+  type IconName,
 } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useCreateReport } from '@/hooks/useReports';
@@ -24,12 +25,23 @@ import {
   reportSchema,
   RESTAURANT_REPORT_REASONS,
 } from '@/schemas/report';
+import type { Schemas } from '@/services/api/types';
 
 interface ReportFormProps {
   title: string;
   listing: { barcode: string } | { restaurantId: string };
   name: string | undefined;
 }
+
+const REASON_ICONS: Record<Schemas['ReportReason'], IconName> = {
+  wrong_halal_status: 'shield-outline',
+  closed: 'storefront-outline',
+  wrong_hours: 'time-outline',
+  wrong_location: 'location-outline',
+  wrong_ingredients: 'list-outline',
+  wrong_name: 'pricetag-outline',
+  other: 'chatbubble-outline',
+};
 
 export function ReportForm({ title, listing, name }: ReportFormProps): ReactElement {
   const { control, handleSubmit, formState } = useForm({
@@ -74,7 +86,7 @@ export function ReportForm({ title, listing, name }: ReportFormProps): ReactElem
             <ListRow
               key={reason}
               title={REPORT_REASON_LABELS[reason]}
-              icon={reason === reasonField.value ? 'radio-button-on' : 'radio-button-off'}
+              icon={REASON_ICONS[reason]}
               selected={reason === reasonField.value}
               onPress={() => reasonField.onChange(reason)}
             />

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { CheckIngredientsLink } from '@/components/products/CheckIngredientsLink';
-import { Banner, Button } from '@/components/ui';
-import { SPACING } from '@/theme';
+import { Button, Text } from '@/components/ui';
+import { COLORS, MIN_TOUCH_SIZE, SPACING } from '@/theme';
 
 interface ScanActionsProps {
   isPending: boolean;
@@ -15,34 +15,45 @@ interface ScanActionsProps {
 export function ScanActions({ isPending, onEnterBarcode }: ScanActionsProps): ReactElement {
   return (
     <View style={styles.container}>
-      {isPending && (
-        <View style={styles.progress}>
-          <Banner tone="info" icon="hourglass-outline" title="Looking it up…" />
-        </View>
-      )}
       <Button
         variant="secondary"
         icon="keypad-outline"
         label="Type the barcode"
         onPress={onEnterBarcode}
       />
-      <View style={styles.links}>
-        <CheckIngredientsLink />
-        <Button
-          variant="link"
-          icon="time-outline"
-          label="History"
-          aria-label="Scan history"
-          onPress={() => router.push('/scans')}
-        />
-      </View>
+      {isPending ? (
+        <View style={styles.progress}>
+          <ActivityIndicator aria-hidden color={COLORS.text} />
+          <Text variant="captionStrong" aria-live="polite">
+            Looking it up…
+          </Text>
+        </View>
+      ) : (
+        <View style={styles.links}>
+          <CheckIngredientsLink />
+          <Button
+            variant="link"
+            icon="time-outline"
+            label="History"
+            aria-label="Scan history"
+            onPress={() => router.push('/scans')}
+          />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs },
-  progress: { marginBottom: SPACING.sm },
+  // As tall as the links that it replaces, so that the frame does not move during a scan.
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
+  },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
