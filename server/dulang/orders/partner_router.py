@@ -41,7 +41,7 @@ async def list_partner_orders(
     session: DatabaseSession,
     now: CurrentTime,
 ) -> Page[PartnerOrderResponse]:
-    """List new orders by deadline, preparing and ready ones by pickup time, others newest first."""
+    """List new and preparing orders with the most urgent first, and others latest first."""
     page = await queries.list_partner_orders(
         session, restaurant_id=restaurant_id, parameters=parameters
     )

@@ -87,7 +87,8 @@ async def list_partner_orders(
         session,
         statement,
         sort_columns=[Order.pickup_at if is_sorted_by_pickup else Order.paid_at, Order.id],
-        is_descending=group in (ConsoleGroup.DONE, None),
+        # An uncollected order stays ready indefinitely, and must not precede today's.
+        is_descending=group not in (ConsoleGroup.NEW, ConsoleGroup.PREPARING),
         parameters=parameters,
     )
 

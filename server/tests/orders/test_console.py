@@ -31,6 +31,19 @@ async def test_new_orders_are_paginated_by_deadline(api, client, clock):
     assert listed_ids == [first_order["id"], second_order["id"]]
 
 
+@pytest.mark.parametrize(
+    ("state", "group", "expected_times"),
+    [("accepted", "preparing", ["04:30", "05:00"]), ("ready", "ready", ["05:00", "04:30"])],
+)
+async def test_group_is_sorted_by_pickup_time(api, state, group, expected_times):
+    await api.create_order(state, pickupAt="2027-01-15T05:00:00Z")
+    await api.create_order(state, pickupAt="2027-01-15T04:30:00Z")
+
+    orders = await api.list_partner_orders(group=group)
+
+    assert [order["pickupAt"][11:16] for order in orders] == expected_times
+
+
 async def test_unpaid_order_is_hidden_from_the_partner(api):
     order = await api.create_order()
 
