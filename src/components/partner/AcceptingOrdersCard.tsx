@@ -46,6 +46,11 @@ export function AcceptingOrdersCard(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
   text: { flex: 1 },
 });

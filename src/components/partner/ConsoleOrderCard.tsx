@@ -78,9 +78,7 @@ export function ConsoleOrderCard({
   return (
     <Card aria-label={title}>
       <View style={styles.heading}>
-        <Text role="heading" variant="subheading">
-          {title}
-        </Text>
+        <Text variant="heading">{title}</Text>
         {renderBadge()}
       </View>
       <Text variant="caption" tone="secondary">
@@ -127,5 +125,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  lines: { gap: SPACING.xs },
+  lines: { gap: SPACING.xs, marginBottom: SPACING.xs },
 });

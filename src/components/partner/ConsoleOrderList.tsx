@@ -74,8 +74,11 @@ export function ConsoleOrderList({
           { value: 'done', label: 'Done' },
         ]}
       />
-      {overdueCount > 0 && group !== 'ready' && (
-        <Banner tone="warning" message={`${pluralize(overdueCount, 'order')} overdue in Ready.`} />
+      {overdueCount > 0 && group === 'ready' && (
+        <Banner
+          tone="warning"
+          message={`${pluralize(overdueCount, 'overdue order')}, listed last.`}
+        />
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DishThumbnail } from '@/components/orders/DishThumbnail';
 import { ListGroup, ListRow, SectionHeader, Switch, Text } from '@/components/ui';
@@ -16,11 +16,16 @@ interface MenuItemListProps {
   onAvailabilityChange: (item: MenuItem, available: boolean) => void;
 }
 
+// In a narrower window, a thumbnail would push each switch onto a line of its own.
+const MIN_WIDTH_FOR_THUMBNAILS = 340;
+
 export function MenuItemList({
   categories,
   onAvailabilityChange,
 }: MenuItemListProps): ReactElement {
   const [renamedCategory, setRenamedCategory] = useState<string | null>(null);
+  const { width, fontScale } = useWindowDimensions();
+  const hasThumbnails = width / fontScale >= MIN_WIDTH_FOR_THUMBNAILS;
 
   function renderItem(item: MenuItem): ReactElement {
     const price = formatMoney(item.priceCents);
@@ -28,7 +33,7 @@ export function MenuItemList({
       <ListRow
         key={item.id}
         strong
-        leading={<DishThumbnail dish={item} size={48} />}
+        leading={hasThumbnails && <DishThumbnail dish={item} size={48} />}
         title={item.name}
         subtitle={price}
         aria-label={`Edit ${item.name}, ${price}`}

@@ -18,7 +18,7 @@ interface RefuseOrderSheetProps {
   onClose: () => void;
 }
 
-const QUICK_REASONS = ['Item sold out', 'Too busy', 'Closing early', "Can't meet a request"];
+const QUICK_REASONS = ['Item sold out', 'Too busy', 'Closing early', 'Kitchen issue'];
 
 export function RefuseOrderSheet({ type, order, onClose }: RefuseOrderSheetProps): ReactElement {
   const mutation = useOrderAction();

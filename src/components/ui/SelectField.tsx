@@ -56,6 +56,11 @@ export function SelectField({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  frame: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  frame: {
+    gap: SPACING.xs,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
   value: { flex: 1 },
 });

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { PaginatedList } from '@/components/app/PaginatedList';
 import { OrderStateBadge } from '@/components/orders/OrderStateBadge';
-import { ListGroup, ListRow, SearchField, StateView } from '@/components/ui';
+import { Card, SearchField, StateView, Text } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useStaffOrders } from '@/hooks/useStaffOrders';
 import type { StaffOrder } from '@/services/staffOrders';
+import { SPACING } from '@/theme';
 import { formatDateTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
@@ -19,17 +21,16 @@ const MAX_DIGIT_COUNT = 9;
 
 function renderOrder({ item: order }: { item: StaffOrder }): ReactElement {
   return (
-    <ListGroup>
-      <ListRow
-        strong
-        title={`Order ${order.number}`}
-        subtitle={`${order.restaurantName}\n${formatDateTime(order.createdAt, order.utcOffsetMinutes)}`}
-        value={formatMoney(order.totalCents)}
-        onPress={() => router.push(`/staff/orders/${order.id}`)}
-      >
+    <Card onPress={() => router.push(`/staff/orders/${order.id}`)} style={styles.card}>
+      <View style={styles.heading}>
+        <Text variant="subheading">Order {order.number}</Text>
         <OrderStateBadge state={order.state} />
-      </ListRow>
-    </ListGroup>
+      </View>
+      <Text>{order.restaurantName}</Text>
+      <Text variant="caption" tone="secondary">
+        {formatDateTime(order.createdAt, order.utcOffsetMinutes)} · {formatMoney(order.totalCents)}
+      </Text>
+    </Card>
   );
 }
 
@@ -69,3 +70,8 @@ export function StaffOrderList({ header }: StaffOrderListProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});
