@@ -4,9 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { HomeTiles } from '@/components/home/HomeTiles';
 import { SavedShelf } from '@/components/home/SavedShelf';
+import { ActiveOrderCard } from '@/components/orders/ActiveOrderCard';
+import { RecentScans } from '@/components/products/RecentScans';
 import { CountrySheet } from '@/components/restaurants/CountrySheet';
 import { Chip, Logo, Screen, SearchFieldButton } from '@/components/ui';
 import { useCountry } from '@/hooks/useCountry';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useSearchStore } from '@/stores/searchStore';
 import { COUNTRIES } from '@/utils/countries';
 
@@ -14,6 +17,7 @@ export default function HomeScreen(): ReactElement {
   const { country, pickCountry } = useCountry();
   const startSearch = useSearchStore((state) => state.startSearch);
   const [isPickingCountry, setIsPickingCountry] = useState(false);
+  const isNarrow = useIsNarrowLayout();
   const countryName = COUNTRIES[country].name;
 
   function openSearch(): void {
@@ -27,14 +31,16 @@ export default function HomeScreen(): ReactElement {
         <Logo wordmark />
         <Chip
           dropdown
-          icon="location"
+          icon={isNarrow ? undefined : 'location'}
           label={countryName}
           aria-label={`Country: ${countryName}`}
           onPress={() => setIsPickingCountry(true)}
         />
       </View>
       <SearchFieldButton placeholder="Search Halal restaurants" onPress={openSearch} />
+      <ActiveOrderCard />
       <HomeTiles country={country} />
+      <RecentScans />
       <SavedShelf />
       <CountrySheet
         visible={isPickingCountry}

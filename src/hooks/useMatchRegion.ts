@@ -10,7 +10,7 @@ import { getBounds, padBounds } from '@/utils/mapBounds';
 export const NEIGHBOURHOOD_SPAN_DEGREES = 0.01;
 
 const NEARBY_DISTANCE_KM = 50;
-const NEARBY_RESULT_COUNT = 10;
+const NEARBY_RESULT_COUNT = 5;
 const COUNTRY_SPAN_DEGREES = 8;
 
 /**

@@ -44,7 +44,7 @@ export function useRestaurantActions(snapshot: RestaurantSnapshot): RestaurantAc
   function toggleSaved(): void {
     setError(null);
     if (isSaved) removeRestaurant(restaurant.id);
-    else if (saveRestaurant(snapshot)) showConfirmationToast('Saved. Find it on Home.');
+    else if (saveRestaurant(snapshot)) showConfirmationToast('Saved');
     else setError(`You can save up to ${MAX_SAVED_COUNT} restaurants. Remove one first.`);
   }
 

@@ -4,6 +4,8 @@ import { createRegion, getRegionCenter, MIN_SPAN_DEGREES } from '@/adapters/map/
 
 /** Keeps the outermost markers clear of the map's edges and controls. */
 const PADDING_FACTOR = 1.5;
+/** Width over height of the Search map on a typical phone. */
+const MAP_ASPECT_RATIO = 0.65;
 
 /** The smallest region that contains `coordinates`, of which there must be at least one. */
 export function getBounds(coordinates: Coordinate[]): MapRegion {
@@ -24,6 +26,14 @@ export function padBounds(bounds: MapRegion, minSpan = MIN_SPAN_DEGREES): MapReg
     Math.max((bounds.north - bounds.south) * PADDING_FACTOR, minSpan),
     Math.max((bounds.east - bounds.west) * PADDING_FACTOR, minSpan)
   );
+}
+
+/** What a map that is fitted to `region` displays, for use until the map has reported it. */
+export function estimateVisibleRegion(region: MapRegion): MapRegion {
+  const center = getRegionCenter(region);
+  const lngPerLat = MAP_ASPECT_RATIO / Math.cos((center.lat * Math.PI) / 180);
+  const latSpan = Math.max(region.north - region.south, (region.east - region.west) / lngPerLat);
+  return createRegion(center, latSpan, latSpan * lngPerLat);
 }
 
 export function isInRegion({ lat, lng }: Coordinate, region: MapRegion): boolean {

@@ -9,18 +9,20 @@ interface RestaurantArtwork {
   tint: Tint;
 }
 
+type CuisineRule = [RegExp, ...IllustrationName[]];
+
 /** The first rule that matches wins, so dishes precede the regions that they belong to. */
-const CUISINE_RULES: [RegExp, ...IllustrationName[]][] = [
-  [/noodle|ramen|udon|soba|pho\b|mee\b|lanzhou/i, 'noodles'],
+const CUISINE_RULES: CuisineRule[] = [
+  [/noodle|ramen|udon|soba|\b(pho|mee|mie)\b|phở|面|ラーメン/i, 'noodles'],
   [/sushi/i, 'sushi'],
   [/burger/i, 'burger'],
-  [/chicken|wings/i, 'chicken'],
-  [/satay|bbq|barbecue|grill|steak|yakiniku|xinjiang|uyghur/i, 'skewer'],
-  [/kebab|shawarma|gyros|turkish/i, 'kebab', 'wrap'],
+  [/chicken|wings|\bayam\b|치킨/i, 'chicken'],
+  [/satay|\bsate\b|烤|bbq|barbecue|grill|steak|yakiniku|xinjiang|uyghur/i, 'skewer'],
+  [/kebab|케밥|ケバブ|shawarma|gyros|turkish/i, 'kebab', 'wrap'],
   [/seafood|fish/i, 'fish', 'shrimp'],
   [/dumpling|dim sum/i, 'dumpling'],
   [/soup|hot ?pot|steamboat/i, 'soup'],
-  [/coffee|caf[eé]/i, 'coffee'],
+  [/coffee|caf[eé]|kopi/i, 'coffee'],
   [/\btea\b|juice/i, 'bubbleTea'],
   [/dessert|cake|ice cream|donut/i, 'cake', 'shavedIce'],
   [/bakery|breakfast/i, 'croissant', 'bread'],
@@ -30,12 +32,16 @@ const CUISINE_RULES: [RegExp, ...IllustrationName[]][] = [
   [/mexican/i, 'taco'],
   [/middle eastern|arab|lebanese|mediterranean|falafel|greek/i, 'falafel', 'wrap', 'kebab'],
   [/indian|pakistani|bangladeshi|afghan|mamak|biryani|nepal/i, 'stew', 'flatbread', 'curry'],
-  [/malay|indonesian|padang|sundanese|javanese|rice/i, 'curry', 'rice', 'skewer'],
+  [/malay|indonesian|padang|sundanese|javanese|\b(rice|nasi|warung)\b/i, 'curry', 'rice', 'skewer'],
   [/japanese/i, 'bento', 'noodles'],
   [/chinese|hui\b/i, 'dumpling', 'noodles'],
   [/korean|thai|vietnamese|cham\b|asian/i, 'soup', 'noodles', 'rice'],
   [/american|western|fast food|fries/i, 'fries', 'burger'],
 ];
+
+function findRule(text: string): CuisineRule | undefined {
+  return CUISINE_RULES.find(([pattern]) => pattern.test(text));
+}
 
 function pickByHash<Value>(values: Value[], text: string): Value {
   const hash = [...text].reduce((sum, character) => sum + character.charCodeAt(0), 0);
@@ -43,8 +49,10 @@ function pickByHash<Value>(values: Value[], text: string): Value {
 }
 
 /** The photo, and an illustration and tint that are the same wherever the restaurant appears. */
-export function getRestaurantArtwork({ id, cuisines, photoUrl }: Restaurant): RestaurantArtwork {
-  const rule = CUISINE_RULES.find(([pattern]) => cuisines.some((name) => pattern.test(name)));
+export function getRestaurantArtwork(restaurant: Restaurant): RestaurantArtwork {
+  const { id, name, cuisines, photoUrl } = restaurant;
+  // Many imported restaurants have no cuisine, but name their dish.
+  const rule = findRule(cuisines.join()) ?? findRule(name);
   const [, ...illustrations] = rule ?? [];
   return {
     photo: photoUrl && resolveApiUrl(photoUrl),

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { QueryBoundary } from '@/components/app/QueryBoundary';
 import { RestaurantDetail } from '@/components/restaurants/RestaurantDetail';
+import { StatusBarBackdrop } from '@/components/restaurants/RestaurantHero';
 import { ListSkeleton, Skeleton } from '@/components/ui';
 import { useRestaurant } from '@/hooks/useRestaurants';
 import { useRestaurantCacheStore } from '@/stores/restaurantCacheStore';
@@ -28,7 +29,12 @@ export default function RestaurantScreen(): ReactElement {
 
   return (
     <QueryBoundary query={query} screenTitle="Restaurant" skeleton={SKELETON}>
-      {(restaurant) => <RestaurantDetail restaurant={restaurant} query={query} />}
+      {(restaurant) => (
+        <>
+          <RestaurantDetail restaurant={restaurant} query={query} />
+          <StatusBarBackdrop restaurant={restaurant} />
+        </>
+      )}
     </QueryBoundary>
   );
 }

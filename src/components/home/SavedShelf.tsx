@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SavedRestaurantCard } from '@/components/restaurants/SavedRestaurantCard';
 import { ListGroup, ListRow, SectionHeader, Shelf } from '@/components/ui';
 import { usePosition } from '@/hooks/usePosition';
 import { useSavedRestaurantsStore } from '@/stores/savedRestaurantsStore';
+import { SPACING } from '@/theme';
 
 const MAX_CARD_COUNT = 5;
 
@@ -13,6 +14,8 @@ const MAX_CARD_COUNT = 5;
 export function SavedShelf(): ReactElement {
   const saved = useSavedRestaurantsStore((state) => state.saved);
   const { position } = usePosition();
+  // The next card stays partly visible.
+  const cardWidth = useWindowDimensions().width - SPACING.xxxl;
   const openSaved = (): void => router.push('/saved');
 
   if (saved.length === 0) {
@@ -27,7 +30,7 @@ export function SavedShelf(): ReactElement {
       <SectionHeader title="Saved" action={{ label: 'See all saved', onPress: openSaved }} />
       <Shelf>
         {saved.slice(0, MAX_CARD_COUNT).map(({ restaurant }) => (
-          <View key={restaurant.id} style={styles.card}>
+          <View key={restaurant.id} style={{ width: cardWidth }}>
             <SavedRestaurantCard restaurant={restaurant} position={position} />
           </View>
         ))}
@@ -35,7 +38,3 @@ export function SavedShelf(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { width: 288 },
-});

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Coordinate } from '@/adapters/location/location';
 import { HalalBadge } from '@/components/restaurants/HalalBadge';
 import { OpenStateText } from '@/components/restaurants/OpenStateText';
 import { Badge, BadgeRow, Card, Text, Thumbnail } from '@/components/ui';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { Restaurant } from '@/services/restaurants';
 import { SPACING } from '@/theme';
 import { getRestaurantArtwork } from '@/utils/restaurantArtwork';
@@ -19,18 +20,17 @@ interface RestaurantCardProps {
 
 export const RESTAURANT_THUMBNAIL_SIZE = 84;
 const NARROW_THUMBNAIL_SIZE = 60;
-/** The window width, divided by the font scale, below which the text needs the room. */
-const MIN_REGULAR_WIDTH = 360;
 
 /** A restaurant in a list or over the map. It opens Restaurant Detail. */
 export const RestaurantCard = memo(function RestaurantCard({
   restaurant,
   position,
 }: RestaurantCardProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   const localName = getDistinctLocalName(restaurant);
-  const summary = formatRestaurantSummary(restaurant, position, 1);
+  // Branches of a chain need something to tell them apart when the city is unknown.
+  const city = restaurant.city ?? restaurant.address;
+  const summary = formatRestaurantSummary({ ...restaurant, city }, position, 1);
 
   return (
     <Card onPress={() => router.push(`/restaurants/${restaurant.id}`)} style={styles.card}>

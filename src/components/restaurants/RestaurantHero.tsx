@@ -44,6 +44,15 @@ export function RestaurantHero({ restaurant, actions }: RestaurantHeroProps): Re
   );
 }
 
+/** Keeps the status bar legible over a photo and over scrolled content. Render it after Screen. */
+export function StatusBarBackdrop({
+  restaurant,
+}: Pick<RestaurantHeroProps, 'restaurant'>): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const { tint } = getRestaurantArtwork(restaurant);
+  return <IllustrationPanel tint={tint} patterned style={[styles.backdrop, { height: top }]} />;
+}
+
 const styles = StyleSheet.create({
   toolbar: {
     position: 'absolute',
@@ -52,5 +61,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACING.sm,
   },
+  backdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
   back: { marginRight: 'auto' },
 });

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
 import type { Coordinate } from '@/adapters/location/location';
 import type { MapRegion, MapViewHandle } from '@/adapters/map/map';
-import { createRegion } from '@/adapters/map/mapRegion';
+import { createRegion, getRegionCenter } from '@/adapters/map/mapRegion';
 import { ErrorBanner } from '@/components/app/ErrorBanner';
 import { ClusterSheet } from '@/components/search/ClusterSheet';
 import { DeviceResultsBanner } from '@/components/search/DeviceResultsBanner';
@@ -20,7 +20,9 @@ import { useVisibleMatches } from '@/hooks/useVisibleMatches';
 import type { Schemas } from '@/services/api/types';
 import type { SearchParameters } from '@/services/restaurants';
 import { SCREEN_GUTTER, SPACING } from '@/theme';
-import { isSeparableByZoom, padBounds } from '@/utils/mapBounds';
+import { estimateVisibleRegion, isSeparableByZoom, padBounds } from '@/utils/mapBounds';
+
+type MapPin = Schemas['MapPin'];
 
 interface InteractiveResultMapProps {
   search: RestaurantSearch;
@@ -38,26 +40,32 @@ export function InteractiveResultMap({
   const { MapView } = useAdapters();
   const { country, nearestCountry, pickCountry } = useCountry();
   const mapRef = useRef<MapViewHandle>(null);
-  const [region, setRegion] = useState(initialRegion);
-  const [selection, setSelection] = useState<{ id: string; parameters: SearchParameters }>();
+  const [region, setRegion] = useState(() => estimateVisibleRegion(initialRegion));
+  const [selection, setSelection] = useState<{ pin: MapPin; parameters: SearchParameters }>();
   const [listedCluster, setListedCluster] = useState<Schemas['MapCluster']>();
   const [isLocating, setIsLocating] = useState(false);
   const { matches, error, refetch } = useVisibleMatches(search, region);
 
   // A selection ends with the search that it was made in.
-  const selectedId = selection?.parameters === parameters ? selection.id : undefined;
-  const markers = matches ? createMapMarkers(matches, selectedId) : [];
+  const selectedPin = selection?.parameters === parameters ? selection.pin : undefined;
+  const markers = matches ? createMapMarkers(matches, selectedPin) : [];
   const hasNoMatches = !isLoading && restaurants.length === 0;
   const areMatchesOutOfView = matches && markers.length === 0 && restaurants.length > 0;
 
-  function selectRestaurant(id: string | undefined): void {
+  function selectPin(pin: MapPin | undefined): void {
     Keyboard.dismiss();
-    setSelection(id === undefined ? undefined : { id, parameters });
+    setSelection(pin && { pin, parameters });
+    // The card would cover a pin in the lower half.
+    if (pin && pin.lat < getRegionCenter(region).lat) {
+      const { south, west, north, east } = region;
+      mapRef.current?.moveToRegion(createRegion(pin, north - south, east - west));
+    }
   }
 
   function handleMarkerPress(markerId: string): void {
+    if (markerId === selectedPin?.id) return;
+    selectPin(matches?.pins.find(({ id }) => id === markerId));
     const cluster = matches?.clusters.find((candidate) => getClusterId(candidate) === markerId);
-    selectRestaurant(cluster ? undefined : markerId);
     if (!cluster) return;
     if (isSeparableByZoom(cluster.bounds)) mapRef.current?.moveToRegion(padBounds(cluster.bounds));
     else setListedCluster(cluster);
@@ -80,7 +88,7 @@ export function InteractiveResultMap({
         markers={markers}
         showsUserPosition={position !== undefined}
         onMarkerPress={handleMarkerPress}
-        onPress={() => selectRestaurant(undefined)}
+        onPress={() => selectPin(undefined)}
         onRegionSettle={setRegion}
         style={StyleSheet.absoluteFill}
       />
@@ -101,8 +109,8 @@ export function InteractiveResultMap({
             style={styles.locateButton}
           />
         )}
-        {selectedId && <SelectedRestaurantCard id={selectedId} position={position} />}
-        {!selectedId && areMatchesOutOfView && matchRegion && (
+        {selectedPin && <SelectedRestaurantCard id={selectedPin.id} position={position} />}
+        {areMatchesOutOfView && matchRegion && (
           <Banner
             message="Nothing matches in this part of the map."
             action={{

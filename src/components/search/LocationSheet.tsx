@@ -52,7 +52,7 @@ export function LocationSheet({ onLocated, onClose }: LocationSheetProps): React
     return {
       title: 'See what is near you',
       message:
-        'Dulang uses your location to sort restaurants by distance and to show you on the map. We never store it.',
+        'Your location sorts restaurants by distance and shows you on the map. We never store it.',
       action: {
         label: 'Use my location',
         loading: permission.state === 'granted',

@@ -8,10 +8,14 @@ export function getClusterId({ lat, lng }: Schemas['MapCluster']): string {
   return `${lat},${lng}`;
 }
 
+/** `selectedPin` keeps its marker when zooming out merges it into a cluster. */
 export function createMapMarkers(
   { pins, clusters }: Schemas['MapResponse'],
-  selectedId: string | undefined
+  selectedPin: Schemas['MapPin'] | undefined
 ): MapMarker[] {
+  const selectedId = selectedPin?.id;
+  const isSelectionListed = !selectedPin || pins.some(({ id }) => id === selectedId);
+  const visiblePins = isSelectionListed ? pins : [...pins, selectedPin];
   return [
     ...clusters.map((cluster) => ({
       id: getClusterId(cluster),
@@ -20,7 +24,7 @@ export function createMapMarkers(
       content: <ClusterPin count={cluster.count} />,
       contentKey: String(cluster.count),
     })),
-    ...pins.map(({ id, name, halalStatus, lat, lng }) => ({
+    ...visiblePins.map(({ id, name, halalStatus, lat, lng }) => ({
       id,
       coordinate: { lat, lng },
       label: `${name}, ${HALAL_STATUS_APPEARANCES[halalStatus].label}`,

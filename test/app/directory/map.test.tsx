@@ -40,6 +40,16 @@ test("a pin shows its restaurant's card, which opens the detail", async () => {
   expect(app.getPathname()).toBe('/restaurants/satay');
 });
 
+test('a selected pin keeps its marker after it is merged into a cluster', async () => {
+  const app = await openMap();
+  await pressControl(app, 'button', 'Satay Bara, Muslim-friendly');
+  app.network.setReplies({ 'GET /restaurants/map': { ...MARKERS, pins: [] } });
+  fireEvent(screen.getByLabelText('Map of restaurants'), 'regionSettle', WIDE_BOUNDS);
+  await advanceTime(100);
+
+  expect(screen.getByRole('button', { name: 'Satay Bara, Muslim-friendly' })).toBeSelected();
+});
+
 test('a cluster zooms to its restaurants', async () => {
   const app = await openMap();
   await pressControl(app, 'button', '12 restaurants');
