@@ -39,7 +39,8 @@ test('Search with a location', async ({ page }) => {
   await page.getByRole('radio', { name: 'Certified' }).click();
   await captureScreen(page, 'search-filters');
   await page.getByRole('button', { name: 'Show results' }).click();
-  await searchFor(page, 'nasi lemak');
+  await page.getByRole('button', { name: 'Clear search' }).click();
+  await page.getByText(/^Over 500 restaurants, /).waitFor();
   await page.getByRole('tab', { name: 'Map' }).click();
   await getMapPins(page).first().click();
   await captureScreen(page, 'search-map');
