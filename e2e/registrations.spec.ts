@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 
 import { formatMoney } from '../src/utils/money';
@@ -175,12 +175,13 @@ test("staff schedule two registrations together and export the farm's list", asy
 });
 
 test('an offering that staff create is open to a guest', async ({ page, openPage }) => {
+  const price = `${randomInt(901, 1000)}.${randomInt(10, 100)}`;
   const description = `Offering ${randomUUID().slice(0, 8)}`;
   const staffPage = await openPage(staff);
   await staffPage.goto('/staff/offerings');
   await pressButton(staffPage, 'Add an offering');
   await staffPage.getByRole('radio', { name: 'Sheep' }).click();
-  await staffPage.getByRole('textbox', { name: 'Price of one share' }).fill('912.50');
+  await staffPage.getByRole('textbox', { name: 'Price of one share' }).fill(price);
   await chooseDate(staffPage, 'First day', await getSeasonDate(-1));
   await chooseDate(staffPage, 'Last day', await getSeasonDate(30));
   await staffPage.getByRole('textbox', { name: /^Description/ }).fill(description);
@@ -189,7 +190,7 @@ test('an offering that staff create is open to a guest', async ({ page, openPage
 
   await page.goto('/services');
   await pressButton(page, /^Qurban/);
-  await page.getByRole('radio', { name: 'Sheep, S$912.50' }).click();
+  await page.getByRole('radio', { name: `Sheep, S$${price}` }).click();
   await expect(page.getByText(description)).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Sign in to continue, S$912.50' })).toBeEnabled();
+  await expect(page.getByRole('button', { name: `Sign in to continue, S$${price}` })).toBeEnabled();
 });

@@ -65,7 +65,7 @@ test('services and the form', async ({ page, signIn }) => {
   await captureText(page, 'Pay now', 'registration-form-payment');
   await pressButton(page, 'Close');
   await setOffline(page, true);
-  await captureText(page, /^By paying/, 'registration-form-offline');
+  await captureText(page, /^I appoint/, 'registration-form-offline');
 });
 
 test('a registration in each state, for its registrant and for staff', async ({

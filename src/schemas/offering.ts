@@ -7,6 +7,11 @@ import { ANIMAL_TYPES, SERVICE_TYPES } from '@/utils/offerings';
 export const MAX_OFFERING_DESCRIPTION_LENGTH = 500;
 const MAX_SHARE_PRICE_CENTS = 1_000_000;
 
+/** By default an unreadable price would skip the check, and hide its error until the next save. */
+function createSeasonCheck(field: string): { path: string[]; when: () => boolean } {
+  return { path: [field], when: () => true };
+}
+
 export const offeringSchema = z
   .object({
     type: z.enum(SERVICE_TYPES),
@@ -18,15 +23,15 @@ export const offeringSchema = z
     active: z.boolean(),
   })
   .refine(({ type, seasonStart }) => type !== 'qurban' || seasonStart, {
-    path: ['seasonStart'],
+    ...createSeasonCheck('seasonStart'),
     message: 'Qurban needs a first day',
   })
   .refine(({ type, seasonEnd }) => type !== 'qurban' || seasonEnd, {
-    path: ['seasonEnd'],
+    ...createSeasonCheck('seasonEnd'),
     message: 'Qurban needs a last day',
   })
   .refine(({ seasonStart, seasonEnd }) => !seasonStart || !seasonEnd || seasonStart <= seasonEnd, {
-    path: ['seasonEnd'],
+    ...createSeasonCheck('seasonEnd'),
     message: "The season can't end before it starts",
   })
   .transform(({ price, ...fields }) => ({ ...fields, priceCents: price }));

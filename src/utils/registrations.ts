@@ -35,6 +35,10 @@ export function formatShares({ shares, animal }: Pick<Registration, 'shares' | '
   return `${shares} × ${ANIMALS[animal].name}`;
 }
 
+export function formatWakalahStatement(type: Registration['serviceType']): string {
+  return `I appoint the farm as my agent (wakil) to perform this ${SERVICES[type].name} on behalf of those named above.`;
+}
+
 export function getEventTime(
   { timeline }: Registration,
   state: RegistrationState

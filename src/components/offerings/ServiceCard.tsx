@@ -20,14 +20,18 @@ const MIN_PRICE_COLUMN_WIDTH = 72;
 
 function describeClosure(offering: Offering): string {
   const openingDate = getNextOpeningDate([offering]);
-  return openingDate ? `Opens ${formatDate(openingDate)}` : 'Season ended';
+  const closure = openingDate ? `closed until ${formatDate(openingDate)}` : 'closed';
+  return `${ANIMALS[offering.animal].name}: registration ${closure}`;
 }
 
 export function ServiceCard({ type, offerings }: ServiceCardProps): ReactElement {
   const { name, summary, illustration, tint } = SERVICES[type];
   const { width, fontScale } = useWindowDimensions();
   const panelWidth = (width * PANEL_WIDTH_RATIO) / fontScale;
-  const isServiceOpen = offerings.some(isOfferingOpen);
+  // When every animal is closed, the badges say so.
+  const closedOfferings = offerings.some(isOfferingOpen)
+    ? offerings.filter((offering) => !isOfferingOpen(offering))
+    : [];
 
   return (
     <Card raised padded={false} onPress={() => router.push(`/services/${type}`)}>
@@ -58,12 +62,17 @@ export function ServiceCard({ type, offerings }: ServiceCardProps): ReactElement
               {ANIMALS[offering.animal].name}
             </Text>
             <Text variant="captionStrong">{formatMoney(offering.priceCents)}</Text>
-            {isServiceOpen && !isOfferingOpen(offering) && (
-              <Text variant="caption" tone="warning">
-                {describeClosure(offering)}
-              </Text>
-            )}
           </View>
+        ))}
+        {closedOfferings.map((offering) => (
+          <Text
+            key={`closed-${offering.id}`}
+            variant="caption"
+            tone="warning"
+            style={styles.closure}
+          >
+            {describeClosure(offering)}
+          </Text>
         ))}
       </View>
     </Card>
@@ -85,4 +94,5 @@ const styles = StyleSheet.create({
     borderColor: COLORS.outline,
   },
   price: { flexGrow: 1 },
+  closure: { width: '100%' },
 });

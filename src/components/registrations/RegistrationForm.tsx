@@ -8,16 +8,7 @@ import { PaymentsUnavailableBanner } from '@/components/payments/PaymentsUnavail
 import { NameFields } from '@/components/registrations/NameFields';
 import { OfferingFields } from '@/components/registrations/OfferingFields';
 import { RegistrationPaymentSheet } from '@/components/registrations/RegistrationPaymentSheet';
-import {
-  Banner,
-  Button,
-  Card,
-  Checkbox,
-  FieldError,
-  FormTextField,
-  Screen,
-  Text,
-} from '@/components/ui';
+import { Banner, Button, Card, Checkbox, FormTextField, Screen, Text } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useArePaymentsAvailable } from '@/hooks/usePayment';
@@ -32,6 +23,7 @@ import type { Offering, ServiceType } from '@/services/offerings';
 import { useCurrentUser } from '@/stores/sessionStore';
 import { formatMoney } from '@/utils/money';
 import { isOfferingOpen, SERVICES } from '@/utils/offerings';
+import { formatWakalahStatement } from '@/utils/registrations';
 
 interface RegistrationFormProps {
   type: ServiceType;
@@ -56,16 +48,18 @@ export function RegistrationForm({ type, offerings }: RegistrationFormProps): Re
       consentBandung: false,
     },
   });
-  const { dirtyFields, errors } = formState;
+  const [offeringId, shares, names, intentionNote] = useWatch({
+    control,
+    name: ['offeringId', 'shares', 'onBehalfOf', 'intentionNote'],
+  });
   // Comparing animals and totals is browsing; only typed text is worth a question.
-  const hasTypedText = Boolean(dirtyFields.onBehalfOf ?? dirtyFields.intentionNote);
+  const hasTypedText = [...names, intentionNote].some((text) => text.trim());
   const { discardDialog, allowRemoval } = useDiscardGuard(hasTypedText);
   const checkout = useRegistrationCheckout((registrationId) => {
     allowRemoval();
     router.replace(`/registrations/${registrationId}`);
   });
 
-  const [offeringId, shares] = useWatch({ control, name: ['offeringId', 'shares'] });
   const offering = offerings.find(({ id }) => id === offeringId);
   const isClosed = offering !== undefined && !isOfferingOpen(offering);
   const totalCents = (offering?.priceCents ?? 0) * shares;
@@ -88,7 +82,9 @@ export function RegistrationForm({ type, offerings }: RegistrationFormProps): Re
     }
     if (!arePaymentsAvailable) return <PaymentsUnavailableBanner />;
     // The invalid field may be scrolled out of view.
-    if (Object.keys(errors).length > 0) return <FieldError message="Please check the form above" />;
+    if (Object.keys(formState.errors).length > 0) {
+      return <Banner tone="danger" message="Please correct the form to continue." />;
+    }
     const { refusal } = checkout;
     return <ErrorBanner error={refusal?.offeringId === offeringId && refusal.error} />;
   }
@@ -127,6 +123,10 @@ export function RegistrationForm({ type, offerings }: RegistrationFormProps): Re
           />
         )}
       />
+      <Card>
+        <Text variant="subheading">Akad wakalah</Text>
+        <Text variant="caption">{formatWakalahStatement(type)}</Text>
+      </Card>
       <FormTextField
         control={control}
         name="intentionNote"
@@ -135,13 +135,7 @@ export function RegistrationForm({ type, offerings }: RegistrationFormProps): Re
         multiline
         maxLength={MAX_INTENTION_LENGTH}
       />
-      <Card>
-        <Text variant="subheading">Akad wakalah</Text>
-        <Text variant="caption">
-          By paying, I appoint the farm as my agent (wakil) to perform this {service.name} on behalf
-          of those named above.
-        </Text>
-      </Card>
+
       {offering && checkout.openRequest && (
         <RegistrationPaymentSheet
           registration={{

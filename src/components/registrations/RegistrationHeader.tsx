@@ -31,12 +31,12 @@ export function RegistrationHeader({
       <View style={styles.body}>
         <Badge {...REGISTRATION_STATES[registration.state]} />
         {registration.onBehalfOf.length > 0 && (
-          <View>
+          <View style={styles.names}>
             <Text variant="caption" tone="secondary">
               On behalf of
             </Text>
             {registration.onBehalfOf.map((name, index) => (
-              <Text key={index} variant="name">
+              <Text key={index} variant="bodyStrong">
                 {name}
               </Text>
             ))}
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     borderColor: COLORS.outline,
   },
   title: { flex: 1 },
+  names: { gap: SPACING.sm },
   body: { gap: SPACING.sm, padding: SPACING.lg },
 });

@@ -4,7 +4,7 @@ import { PaymentSheet } from '@/components/payments/PaymentSheet';
 import type { Payment } from '@/hooks/usePayment';
 import type { Registration } from '@/services/registrations';
 import { SERVICES } from '@/utils/offerings';
-import { formatShares } from '@/utils/registrations';
+import { formatShares, formatWakalahStatement } from '@/utils/registrations';
 
 interface RegistrationPaymentSheetProps {
   registration: Pick<
@@ -28,9 +28,10 @@ export function RegistrationPaymentSheet({
       amountCents={registration.totalCents}
       details={[
         { label: SERVICES[registration.serviceType].name, value: formatShares(registration) },
-        { label: 'On behalf of', value: registration.onBehalfOf.join('\n') },
+        ...registration.onBehalfOf.map((value, index) => ({ label: `Name ${index + 1}`, value })),
       ]}
-      footnote="You can cancel for a full refund until a date is set."
+      // On a small screen the form's copy of the statement can be below the visible area.
+      footnote={`${formatWakalahStatement(registration.serviceType)} I can cancel for a full refund until a date is set.`}
       onClose={onClose}
     />
   );

@@ -118,6 +118,15 @@ describe('submission is blocked', () => {
 });
 
 describe('payment', () => {
+  test('the payment sheet repeats the akad wakalah', async () => {
+    const form = await renderForm({ offering: buildOffering({ type: 'nazar' }) });
+    await form.enterNames('Yusuf');
+    await form.press(CONTINUE_LABEL);
+    await screen.findByRole('button', { name: 'Pay now' });
+
+    expect(screen.getAllByText(/^I appoint the farm as my agent/)).toHaveLength(2);
+  });
+
   test('it sends the names without blanks, and the total that was shown', async () => {
     const form = await renderForm();
     await form.submitAndPay([' Yusuf ', '  ']);

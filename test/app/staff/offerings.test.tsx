@@ -17,8 +17,9 @@ async function renderForm(url: string, offering = buildOffering()) {
   return { ...app, save };
 }
 
-test('Qurban requires both days of its season', async () => {
+test('Qurban asks for both days of its season, also when the price is missing', async () => {
   const form = await renderForm('/staff/offerings/new');
+  fireEvent.changeText(screen.getByLabelText('Price of one share'), '');
   await form.save();
 
   expect(await screen.findByText('Qurban needs a first day')).toBeOnTheScreen();
