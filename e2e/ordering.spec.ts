@@ -57,6 +57,18 @@ test('a paid order that is not accepted in 15 minutes expires and is refunded', 
   ]);
 });
 
+test('going back from a new order leads to Home, which shows it', async ({ page, signIn }) => {
+  await signIn();
+  await openCheckout(page, partnerRestaurant);
+  await openPaymentSheet(page);
+  await payThroughSheet(page);
+  await expectPaidOrder(page);
+  await page.getByLabel(/back$/i).filter({ visible: true }).click();
+
+  await expect(page).toHaveURL('/');
+  await expect(getButton(page, /^Order placed/)).toBeVisible();
+});
+
 test('a decline stays on Checkout, and the retry pays the same order', async ({ page, signIn }) => {
   const customer = await signIn();
   await openCheckout(page, partnerRestaurant);

@@ -27,7 +27,7 @@ test('menu and checkout', async ({ page, signIn }) => {
   await expect(getButton(page, 'Reopen payment page')).toBeVisible();
   await captureScreen(page, 'payment-confirming');
   await payThroughSheet(page);
-  await expect(page.getByText('Sent to the restaurant')).toBeVisible();
+  await expect(page.getByText('Order placed')).toBeVisible();
   await captureScreen(page, 'order-paid');
 });
 
@@ -45,6 +45,8 @@ test('a long menu, an expired certificate, offline and paused', async ({ page })
   }
   await fillCart(page, partnerRestaurant);
   await page.getByRole('tab', { name: 'Satay' }).click();
+  await expect(page.getByRole('heading', { name: 'Satay' })).toBeInViewport();
+  await expect(page.getByRole('tab', { name: 'Satay', selected: true })).toBeVisible();
   await captureScreen(page, 'menu-long');
   await getButton(page, /^View cart/).click();
   await captureScreen(page, 'checkout-signed-out');

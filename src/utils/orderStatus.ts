@@ -68,10 +68,10 @@ export function summarizeOrder(order: Order): OrderSummary {
     case 'paid':
       return {
         ...waiting,
-        title: 'Sent to the restaurant',
+        title: 'Order placed',
         explanation:
           acceptBy &&
-          `If they don't accept by ${formatTime(acceptBy, utcOffsetMinutes)}, we refund you in full.`,
+          `Waiting for the restaurant. If they don't accept by ${formatTime(acceptBy, utcOffsetMinutes)}, we refund you in full.`,
       };
     case 'accepted':
       return { title: 'Being prepared', explanation: null, illustration: 'stew', tint: 'yellow' };

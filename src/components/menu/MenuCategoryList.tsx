@@ -17,7 +17,7 @@ interface MenuCategoryListProps {
 
 // A shorter menu is quicker to scroll than to navigate.
 const MIN_ITEM_COUNT_FOR_TABS = 12;
-const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 15 };
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 15, minimumViewTime: 0 };
 
 /** A menu's categories as cards. A long menu gets tabs that jump to each one. */
 export function MenuCategoryList({
@@ -27,12 +27,16 @@ export function MenuCategoryList({
   onRefresh,
 }: MenuCategoryListProps): ReactElement {
   const listRef = useRef<FlashListRef<Category>>(null);
-  const [visibleName, setVisibleName] = useState<string>();
+  const [visibleNames, setVisibleNames] = useState<string[]>([]);
+  const [tappedName, setTappedName] = useState<string>();
   const names = categories.map(({ name }) => name);
   const itemCount = categories.flatMap(({ items }) => items).length;
 
+  // The last categories cannot scroll to the top, so a tapped one is selected while it is visible.
+  const selectedName = visibleNames.find((name) => name === tappedName) ?? visibleNames[0];
+
   function scrollToCategory(name: string): void {
-    setVisibleName(name);
+    setTappedName(name);
     void listRef.current?.scrollToIndex({ index: names.indexOf(name) });
   }
 
@@ -42,7 +46,7 @@ export function MenuCategoryList({
         <View style={styles.tabs}>
           <UnderlineTabs
             options={names.map((name) => ({ value: name, label: name }))}
-            value={visibleName ?? names[0]!}
+            value={selectedName ?? names[0]!}
             onChange={scrollToCategory}
           />
         </View>
@@ -62,7 +66,9 @@ export function MenuCategoryList({
           <StateView title="No menu yet" message="This restaurant has no dishes to pre-order." />
         }
         viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={({ viewableItems }) => setVisibleName(viewableItems[0]?.item.name)}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setVisibleNames(viewableItems.map(({ item }) => item.name))
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<PullToRefresh onRefresh={onRefresh} />}
         contentContainerStyle={styles.content}

@@ -24,9 +24,10 @@ export function OrderCard({ order }: OrderCardProps): ReactElement {
     <Card padded={false}>
       <ListRow
         strong
-        leading={<DishThumbnail dish={items[0]!} />}
+        leading={<DishThumbnail dish={items[0]!} size={56} />}
         title={order.restaurant.name}
         subtitle={`${formatDateTime(pickupAt, utcOffsetMinutes)} · ${formatMoney(order.totalCents)}`}
+        chevron={false}
         onPress={() => router.push(`/orders/${order.id}`)}
       >
         <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.items}>

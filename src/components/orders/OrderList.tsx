@@ -7,6 +7,12 @@ import { Screen, StateView, UnderlineTabs } from '@/components/ui';
 import { flattenPages } from '@/hooks/useCursorQuery';
 import { useOrderPages } from '@/hooks/useOrders';
 import type { OrderGroup } from '@/services/orders';
+import { useSearchStore } from '@/stores/searchStore';
+
+function showPartners(): void {
+  useSearchStore.getState().startSearch({ filters: { acceptsPreOrders: true } });
+  router.dismissTo('/search');
+}
 
 export function OrderList(): ReactElement {
   const queries = { active: useOrderPages('active'), past: useOrderPages('past') };
@@ -23,7 +29,7 @@ export function OrderList(): ReactElement {
         query={queries[group]}
         keyExtractor={(order) => order.id}
         renderItem={({ item }) => <OrderCard order={item} />}
-        skeletonThumbnailSize={64}
+        skeletonThumbnailSize={56}
         header={
           <UnderlineTabs
             options={[
@@ -40,7 +46,7 @@ export function OrderList(): ReactElement {
             tint="peach"
             title={hasOrders ? `No ${group} orders` : 'No orders yet'}
             message="Pre-order from a restaurant in Singapore, and collect it when it's ready."
-            action={{ label: 'Find a restaurant', onPress: () => router.dismissTo('/search') }}
+            action={{ label: 'Find a restaurant', onPress: showPartners }}
           />
         }
       />

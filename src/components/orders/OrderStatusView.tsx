@@ -44,7 +44,10 @@ export function OrderStatusView({ order, query }: OrderStatusViewProps): ReactEl
       <Button
         variant={isConfirming ? 'secondary' : 'primary'}
         label={isConfirming ? 'Check payment' : 'Continue to payment'}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => {
+          payment.clearError();
+          setIsSheetOpen(true);
+        }}
       />
     );
   }

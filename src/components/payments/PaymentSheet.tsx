@@ -61,8 +61,7 @@ export function PaymentSheet({
           }
         />
         <Text variant="caption" tone="secondary" align="center">
-          Left the payment page before finishing? It is the same payment, so you can&apos;t be
-          charged twice.
+          Left the payment page before finishing? Reopen it. You won&apos;t be charged twice.
         </Text>
         <Button variant="link" label="Reopen payment page" disabled={!isOnline} onPress={pay} />
       </Sheet>
