@@ -35,8 +35,6 @@ export const browserPhotoStorage: PhotoStorage = {
     const blob = await readBlob(sourceUri);
     await runTransaction((store) => store.put(blob, relativePath));
   },
-  hasPhoto: async (relativePath) =>
-    (await runTransaction((store) => store.count(relativePath))) > 0,
   deletePhoto: (relativePath) => runTransaction((store) => store.delete(relativePath)),
   async getPhotoUri(relativePath) {
     const blob = await runTransaction<Blob | undefined>((store) => store.get(relativePath));

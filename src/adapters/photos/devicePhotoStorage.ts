@@ -13,9 +13,6 @@ export const devicePhotoStorage: PhotoStorage = {
     file.parentDirectory.create({ intermediates: true, idempotent: true });
     await new File(sourceUri).copy(file, { overwrite: true });
   },
-  async hasPhoto(relativePath) {
-    return getStoredFile(relativePath).exists;
-  },
   async deletePhoto(relativePath) {
     const file = getStoredFile(relativePath);
     if (file.exists) file.delete();

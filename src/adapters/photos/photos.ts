@@ -18,7 +18,6 @@ export interface PhotoPicker {
 export interface PhotoStorage {
   /** Copies `sourceUri`, replacing any file at `relativePath`. */
   savePhoto(sourceUri: string, relativePath: string): Promise<void>;
-  hasPhoto(relativePath: string): Promise<boolean>;
   /** Succeeds if the file is already missing. */
   deletePhoto(relativePath: string): Promise<void>;
   /** The URI for display or for `createUploadPart`; null if the file is missing. */
