@@ -9,8 +9,10 @@ interface ProductFormSource {
 }
 
 const NEW_PRODUCT_VERSION = 0;
-const MAX_SUGGESTION_COUNT = 4;
+const MAX_SUGGESTION_COUNT = 6;
 const MAX_SUGGESTION_LENGTH = 60;
+const WORD_PATTERN = /\p{L}{2}/u;
+const QUANTITY_PATTERN = /\d ?(k?g|m?l|oz)\b/i;
 
 /** Replaces the automatic reasons with `flags`, and keeps every reason that a person wrote. */
 export function mergeAutomaticReasons(
@@ -65,6 +67,12 @@ export function getNameSuggestions({ photos, machineHints }: ContributionReview)
     .filter(({ photoIndex }) => photos[photoIndex]?.label === 'front')
     .flatMap(({ text }) => text.split('\n'))
     .map((line) => line.trim())
-    .filter((line) => /\p{L}{2}/u.test(line) && line.length <= MAX_SUGGESTION_LENGTH);
-  return [...new Set(lines)].slice(0, MAX_SUGGESTION_COUNT);
+    .filter((line) => line.length <= MAX_SUGGESTION_LENGTH)
+    .filter((line) => WORD_PATTERN.test(line) && !QUANTITY_PATTERN.test(line));
+  // A name in large type often has one word on each line.
+  const suggestions = lines.flatMap((line, index) => {
+    const joinedLines = lines.slice(index, index + 2).join(' ');
+    return joinedLines.split(' ').length === 2 ? [joinedLines, line] : [line];
+  });
+  return [...new Set(suggestions)].slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useUploadQueueStore } from '@/stores/uploadQueueStore';
 
-import { BARCODE } from '../support/contributions';
+import { BARCODE } from '../support/products';
 import { advanceTime, renderApp } from '../support/render';
 import { buildUser } from '../support/users';
 

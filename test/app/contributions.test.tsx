@@ -9,6 +9,7 @@ import {
 } from '../support/contributions';
 import { createFakeAdapters } from '../support/fakeAdapters';
 import { createErrorReply, createPage } from '../support/fakeNetwork';
+import { BARCODE } from '../support/products';
 import { advanceTime, renderApp } from '../support/render';
 import { buildUser } from '../support/users';
 
@@ -42,7 +43,7 @@ test("a rejection shows the reviewer's note and leads to a new contribution", as
 
   await app.events.press(screen.getByRole('button', { name: 'Send new photos' }));
 
-  expect(await screen.findByLabelText('Barcode')).toHaveDisplayValue('2009999999997');
+  expect(await screen.findByLabelText('Barcode')).toHaveDisplayValue(BARCODE);
 });
 
 test('the list is shown after an offline restart', async () => {

@@ -2,8 +2,7 @@ import { enqueueContribution } from '@/services/uploadQueue/queueEntries';
 
 import type { FakeAdapters } from './fakeAdapters';
 import { createPage, type Replies } from './fakeNetwork';
-
-export const BARCODE = '2009999999997';
+import { BARCODE } from './products';
 
 export function buildContribution(overrides = {}) {
   return {

@@ -1,17 +1,8 @@
-import { BARCODE, buildContribution } from './contributions';
+import { buildContribution } from './contributions';
+import { buildIngredientFlag, buildProduct } from './products';
 
-export const GELATINE_FLAG = {
-  ingredient: 'Gelatine',
-  note: 'The source is not stated.',
-  severity: 'doubtful',
-  spans: [],
-};
-export const LARD_FLAG = {
-  ingredient: 'Lard',
-  note: 'Pig fat.',
-  severity: 'prohibited',
-  spans: [],
-};
+const GELATINE_FLAG = buildIngredientFlag({ note: 'The source is not stated.' });
+const LARD_FLAG = buildIngredientFlag({ ingredient: 'Lard', severity: 'prohibited' });
 
 /** A reply for POST /ingredients/check that knows gelatine and lard. */
 export function checkKnownIngredients({ body: { text } }) {
@@ -23,19 +14,13 @@ export function checkKnownIngredients({ body: { text } }) {
 
 export function buildStaffProduct(overrides = {}) {
   return {
-    barcode: BARCODE,
-    name: 'Oat Crackers',
-    brand: 'Padi',
-    status: 'likely_halal',
+    ...buildProduct({
+      brand: 'Padi',
+      status: 'likely_halal',
+      reasons: [],
+      ingredientText: 'oats, salt',
+    }),
     storedStatus: 'likely_halal',
-    reasons: [],
-    ingredientText: 'oats, salt',
-    automaticCheck: null,
-    confidenceNote: null,
-    certifier: null,
-    certExpiry: null,
-    certExpiresAt: null,
-    reviewedAt: '2027-01-02T04:00:00Z',
     version: 3,
     ...overrides,
   };
@@ -47,7 +32,12 @@ export function buildHints(overrides = {}) {
     ingredientText: 'sugar, gelatine',
     ingredientCheck: { flags: [GELATINE_FLAG], isRecognized: true },
     photos: [
-      { photoIndex: 0, text: 'Awan\nMallows', isBlurred: false, duplicateOfIndex: null },
+      {
+        photoIndex: 0,
+        text: 'Awan Manis\nVanilla\nMallows\nNet weight 120 g',
+        isBlurred: false,
+        duplicateOfIndex: null,
+      },
       { photoIndex: 1, text: 'sugar, gelatine', isBlurred: false, duplicateOfIndex: null },
     ],
     suggestedStatus: 'doubtful',

@@ -27,7 +27,9 @@ export function ProductFields({
     control,
     name: ['name', 'brand', 'ingredientText'],
   });
-  const unusedSuggestions = nameSuggestions.filter((text) => text !== name && text !== brand);
+  const unusedSuggestions = nameSuggestions.filter(
+    (text) => !name.includes(text) && text !== brand
+  );
   // The suggested status describes the text that was read, and no other.
   const isHintedText = ingredientText !== '' && ingredientText === hints?.ingredientText;
 

@@ -6,7 +6,6 @@ import { Badge, BadgeRow, Card, ListRow, Text } from '@/components/ui';
 import type { ReviewQueueItem } from '@/services/reviews';
 import { OUTLINE, RADII } from '@/theme';
 import { formatDateTime } from '@/utils/dates';
-import { pluralize } from '@/utils/pluralize';
 
 interface ReviewQueueCardProps {
   item: ReviewQueueItem;
@@ -31,7 +30,7 @@ export function ReviewQueueCard({ item, onPress }: ReviewQueueCardProps): ReactE
         onPress={onPress}
       >
         <Text variant="caption" tone="secondary">
-          {pluralize(photos.length, 'photo')} · {formatDateTime(createdAt)}
+          {formatDateTime(createdAt)}
         </Text>
         {isClaimedByOther && (
           <BadgeRow>

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { BARCODE } from '../../support/contributions';
 import { createErrorReply, createPage } from '../../support/fakeNetwork';
+import { BARCODE } from '../../support/products';
 import { advanceTime, renderApp } from '../../support/render';
 import { buildStaffProduct, checkKnownIngredients } from '../../support/reviews';
 import { buildUser } from '../../support/users';

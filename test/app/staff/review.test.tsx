@@ -60,12 +60,12 @@ test('the queue starts with the oldest contribution that no colleague has open',
 test('with good hints, three taps approve a new product and open the next review', async () => {
   const app = await openReview();
 
-  await app.press('Use Mallows as the name');
+  await app.press('Use Vanilla Mallows as the name');
   await app.press(/Doubtful/, 'radio');
   await app.press('Approve');
 
   expect(app.network.getRequests(APPROVE)[0].body.product).toEqual({
-    name: 'Mallows',
+    name: 'Vanilla Mallows',
     brand: '',
     ingredientText: 'sugar, gelatine',
     reasons: [{ ingredient: 'Gelatine', note: 'The source is not stated.' }],
@@ -76,6 +76,14 @@ test('with good hints, three taps approve a new product and open the next review
     version: 0,
   });
   expect(app.getPathname()).toBe('/staff/contributions/b');
+});
+
+test('the brand is offered from the lines that the name does not use', async () => {
+  const app = await openReview();
+
+  await app.press('Use Vanilla Mallows as the name');
+
+  expect(screen.getByRole('button', { name: /as the brand$/ })).toHaveTextContent('Awan Manis');
 });
 
 test('neither the suggested nor the stored status is selected for the reviewer', async () => {
@@ -194,7 +202,7 @@ test('rejecting the last contribution sends the note and returns to the queue', 
 
 test('a stale approval keeps the typing and is repeated on the latest version', async () => {
   const app = await openReview({}, { [APPROVE]: createErrorReply(409, 'Stale', 'stale_edit') });
-  await app.press('Use Mallows as the name');
+  await app.press('Use Vanilla Mallows as the name');
   await app.press(/Doubtful/, 'radio');
   app.network.setReplies({
     [CLAIM]: buildReview({ product: buildStaffProduct({ ingredientText: null }) }),
@@ -204,7 +212,7 @@ test('a stale approval keeps the typing and is repeated on the latest version', 
   await app.press('Approve');
 
   expect(app.network.getRequests(APPROVE)[1].body.product).toMatchObject({
-    name: 'Mallows',
+    name: 'Vanilla Mallows',
     brand: 'Padi',
     status: 'doubtful',
     version: 3,
