@@ -1,9 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { createAccount, type Account } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { createPaidOrder, createPartnerRestaurant } from './support/orders';
-import { addMenuItemPhoto, advanceOrder } from './support/partner';
+import { addMenuItemPhoto, advanceOrder, clickButton } from './support/partner';
 
 async function fetchOrder({ api }: Account, orderId: string) {
   const params = { path: { order_id: orderId } };
@@ -13,10 +11,6 @@ async function fetchOrder({ api }: Account, orderId: string) {
 async function createOrderScenario() {
   const [shop, customer] = await Promise.all([createPartnerRestaurant(), createAccount()]);
   return { ...shop, customer, order: await createPaidOrder(customer, shop) };
-}
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 test('a wrong pickup code keeps an order ready, and the right one collects it', async ({
@@ -137,7 +131,7 @@ test('a menu item added with a photo is seen by a customer', async ({ page, open
 
   await page.goto(`/restaurants/${restaurant.id}/menu`);
   const row = page.getByRole('button', { name: /Mee rebus.*S\$5\.50/ });
-  await expect(row.locator('img[src*="/media/"]')).not.toHaveJSProperty('naturalWidth', 0);
+  await expect(row.locator('img[src*="/photos/"]')).not.toHaveJSProperty('naturalWidth', 0);
 });
 
 test('changed hours are saved and copied to the chosen day', async ({ openPage }) => {

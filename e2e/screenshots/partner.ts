@@ -4,7 +4,7 @@ import { createAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { expect, setOffline, test } from '../support/fixtures';
 import { createPaidOrder, createPartnerRestaurant } from '../support/orders';
-import { addMenuItemPhoto, advanceOrder } from '../support/partner';
+import { addMenuItemPhoto, advanceOrder, clickButton } from '../support/partner';
 import { API_URL } from '../support/settings';
 
 const LONG_NAME = 'Nasi padang set with beef rendang, sayur lodeh and a begedil';
@@ -12,10 +12,6 @@ const LONG_NAME = 'Nasi padang set with beef rendang, sayur lodeh and a begedil'
 async function captureWithText(page: Page, text: string | RegExp, name: string) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await captureScreen(page, name);
-}
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
 }
 
 test('partner console', async ({ openPage, advanceClock }) => {

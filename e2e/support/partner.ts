@@ -5,6 +5,11 @@ import type { Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/scripts/settings';
 import type { Account } from './accounts';
 
+/** Clicks the first button with exactly this name. */
+export function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
 /** Accepts an order through the API, and for `ready` also marks it ready. */
 export async function advanceOrder({ api }: Account, orderId: string, state: 'accepted' | 'ready') {
   const params = { path: { order_id: orderId } };

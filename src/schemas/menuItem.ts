@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
 import { createPriceSchema } from '@/schemas/price';
+import { createTextSchema } from '@/schemas/text';
 
 const MAX_MENU_PRICE_CENTS = 100_000;
-
-function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, `Use at most ${maxLength} characters`);
-}
 
 export const menuItemSchema = z.object({
   name: createTextSchema(80).min(1, 'Enter a name'),

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
+import { createTextSchema } from '@/schemas/text';
+
 export const orderRefusalSchema = z.object({
-  reason: z
-    .string()
-    .trim()
-    .min(1, 'Choose or type a reason')
-    .max(200, 'Use at most 200 characters'),
+  reason: createTextSchema(200).min(1, 'Choose or type a reason'),
 });

@@ -5,7 +5,7 @@ import { buildPartnerMenuItem, PARTNER } from '../../support/partner';
 import { renderApp } from '../../support/render';
 
 const ITEM_ROUTE = '/partner/menu/items/item-1';
-const ITEM = buildPartnerMenuItem({ photoUrl: '/media/item-1.jpg' });
+const ITEM = buildPartnerMenuItem({ photoUrl: '/photos/photo-1' });
 const MENU = {
   categories: [
     { name: 'Rice', items: [ITEM, buildPartnerMenuItem({ id: 'item-2', name: 'Nasi goreng' })] },
