@@ -1,8 +1,8 @@
 import { createAccount } from './support/accounts';
+import { createBarcode } from './support/contributions';
 import { expect, setOffline, test } from './support/fixtures';
 import {
   checkIngredients,
-  createBarcode,
   getStatusCard,
   openCamera,
   saveProduct,

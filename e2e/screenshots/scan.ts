@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
+import { createBarcode } from '../support/contributions';
 import { expect, setOffline, test } from '../support/fixtures';
 import {
   checkIngredients,
-  createBarcode,
   getStatusCard,
   openCamera,
   scanBarcode,

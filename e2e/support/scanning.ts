@@ -1,10 +1,8 @@
-import { randomInt } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import type { Schemas } from '../../src/services/api/types';
-import { normalizeBarcode } from '../../src/utils/barcode';
 import type { Account } from './accounts';
+import { createBarcode } from './contributions';
 
 /** Barcodes of the dev seed. Tests read these products and never change them. */
 export const SEEDED_BARCODES = {
@@ -18,12 +16,6 @@ export const SEEDED_BARCODES = {
   unrecognized: '2000000000084',
   incomplete: '2000000000091',
 };
-
-/** A random, valid EAN-13 with an in-store prefix that the seed does not use. */
-export function createBarcode() {
-  const payload = `29${randomInt(1e9, 1e10)}`;
-  return [...'0123456789'].map((digit) => payload + digit).find(normalizeBarcode)!;
-}
 
 /** Creates a product, or edits the one whose `barcode` and `version` are given. */
 export async function saveProduct(

@@ -42,7 +42,7 @@ async function renderAsStaff(url: string, replies: Replies = {}) {
   const app = await renderApp(url, {
     user: buildUser({ role: 'staff' }),
     replies: { 'GET /staff/reports': createPage([]), [DETAIL_ROUTE]: buildReport(), ...replies },
-    routes: { 'staff/restaurants/[id]': () => null, 'staff/products/[barcode]': () => null },
+    routes: { 'staff/restaurants/[id]/index': () => null, 'staff/products/[barcode]': () => null },
   });
   const pressButton = async (name: string | RegExp) =>
     app.events.press(await screen.findByRole('button', { name }));
