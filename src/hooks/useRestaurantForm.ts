@@ -38,6 +38,7 @@ export function useRestaurantForm(
   const { photoStorage } = useAdapters();
   // A retry after a failed photo must neither create a second record nor conflict with this save.
   const savedRef = useRef(restaurant);
+  const [savedId, setSavedId] = useState(restaurant?.id);
   const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
 
   async function savePhoto(id: string, uri: string | null): Promise<void> {
@@ -62,6 +63,7 @@ export function useRestaurantForm(
         })
       : await createRestaurant(body);
     savedRef.current = saved;
+    setSavedId(saved.id);
     cacheEditedRestaurant(queryClient, saved);
     if (photoChange) await savePhoto(saved.id, photoChange.uri);
   }
@@ -81,10 +83,8 @@ export function useRestaurantForm(
   const { control } = versionedForm.form;
   const name = useDebouncedValue(useWatch({ control, name: 'name' }).trim());
   const position = parseCoordinate(useDebouncedValue(useWatch({ control, name: 'position' })));
-  // Once it is created, a new restaurant would be reported as its own duplicate.
-  const isCheckEnabled = name !== '' && position && !versionedForm.isSaving && !hasPhotoFailed;
   const duplicates = useLikelyDuplicates(
-    isCheckEnabled ? { name, ...position, excludeId: restaurant?.id } : null
+    name && position ? { name, ...position, excludeId: savedId } : null
   );
 
   return { ...versionedForm, hasPhotoFailed, duplicates };

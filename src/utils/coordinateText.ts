@@ -13,5 +13,7 @@ export function parseCoordinate(text: string): Coordinate | null {
 }
 
 export function formatCoordinate({ lat, lng }: Coordinate): string {
-  return [lat, lng].map((degrees) => Number(degrees.toFixed(DECIMAL_COUNT))).join(', ');
+  return [lat, lng]
+    .map((degrees) => degrees.toFixed(DECIMAL_COUNT).replace(/\.?0+$/, ''))
+    .join(', ');
 }

@@ -24,10 +24,21 @@ interface PartnerRestaurantSheetProps {
 
 /** Picks one of the partner restaurants. Mount it to show it. */
 export function PartnerRestaurantSheet({
+  onClose,
+  ...searchProps
+}: PartnerRestaurantSheetProps): ReactElement {
+  return (
+    <Sheet visible title="Choose a restaurant" onClose={onClose}>
+      <PartnerSearch {...searchProps} />
+    </Sheet>
+  );
+}
+
+/** Holds the text inside the sheet's portal, which renders its parent's state one update late. */
+function PartnerSearch({
   selectedId,
   onSelect,
-  onClose,
-}: PartnerRestaurantSheetProps): ReactElement {
+}: Omit<PartnerRestaurantSheetProps, 'onClose'>): ReactElement {
   const [text, setText] = useState('');
   const q = useDebouncedValue(text.trim());
   const query = useStaffRestaurants({ q, isPartner: true, isArchived: false });
@@ -61,7 +72,7 @@ export function PartnerRestaurantSheet({
   }
 
   return (
-    <Sheet visible title="Choose a restaurant" onClose={onClose}>
+    <>
       <SearchField
         placeholder="Search partners"
         maxLength={200}
@@ -78,6 +89,6 @@ export function PartnerRestaurantSheet({
           onPress={() => void query.fetchNextPage()}
         />
       )}
-    </Sheet>
+    </>
   );
 }

@@ -23,6 +23,7 @@ const ROLE_APPEARANCES = {
 export function PersonCard({ person, onPress }: PersonCardProps): ReactElement {
   const { id, email, displayName, role, partnerRestaurant } = person;
   const { label, ...artwork } = ROLE_APPEARANCES[role];
+  const caption = [displayName, partnerRestaurant?.name].filter(Boolean).join(' · ');
   const isOwnAccount = useCurrentUser()?.id === id;
 
   return (
@@ -31,13 +32,13 @@ export function PersonCard({ person, onPress }: PersonCardProps): ReactElement {
       <View style={styles.details}>
         {/* Anyone can choose any name, so the verified address comes first. */}
         <Text variant="bodyStrong">{email}</Text>
-        {displayName && (
-          <Text variant="caption" tone="secondary" numberOfLines={1}>
-            {displayName}
+        {caption !== '' && (
+          <Text variant="caption" tone="secondary">
+            {caption}
           </Text>
         )}
         <BadgeRow>
-          <Badge label={partnerRestaurant ? `${label} of ${partnerRestaurant.name}` : label} />
+          <Badge label={label} />
           {isOwnAccount && <Badge label="You" />}
         </BadgeRow>
       </View>

@@ -70,7 +70,7 @@ export function RestaurantRecordActions({
           <ListRow
             icon="people-outline"
             title="Partner accounts"
-            subtitle={acceptingOrders ? 'Accepting orders' : 'Not accepting orders'}
+            subtitle={acceptingOrders ? 'Pre-orders are open' : 'Pre-orders are paused'}
             onPress={() => router.push('/staff/people')}
           />
         )}

@@ -1,0 +1,28 @@
+import { expect, type Page } from '@playwright/test';
+
+import { getButton } from './orderingScreens';
+
+export function getTextField(page: Page, label: string) {
+  return page.getByRole('textbox', { name: label, exact: true });
+}
+
+export async function confirmDialog(page: Page, label: string) {
+  await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
+}
+
+export async function openRestaurantForm(page: Page, restaurantId: string) {
+  await page.goto(`/staff/restaurants/${restaurantId}`);
+  await getButton(page, 'Edit details').click();
+  await getTextField(page, 'Name').waitFor();
+}
+
+export async function saveRestaurantForm(page: Page) {
+  await getButton(page, 'Save changes').click();
+  await expect(page.getByText('Changes saved')).toBeVisible();
+}
+
+/** Opens the account with this address from the People screen. */
+export async function openPerson(page: Page, email: string) {
+  await page.getByRole('searchbox', { name: 'Find by email' }).fill(email);
+  await page.getByRole('button', { name: email }).click();
+}
