@@ -83,7 +83,7 @@ export default function IngredientsScreen(): ReactElement {
           illustration="label"
           tint="green"
           title="What's in it?"
-          message="Type or paste the list as the pack prints it, or one E number. We flag what may not be Halal."
+          message="Type or paste the list as the pack prints it, or one E number."
         />
       )}
     </Screen>
