@@ -1,5 +1,6 @@
 """Each test process migrates a database of its own, beside the one at DATABASE_URL."""
 
+import asyncio
 import dataclasses
 import os
 import uuid
@@ -16,9 +17,18 @@ from dulang.application import create_app
 from dulang.core.database import Base
 from dulang.core.media import MediaStorage
 from dulang.jobs import JOBS
+from dulang.payments.invoices import lock_invoice
 from tests.accounts.builders import create_headers, create_user
 from tests.fakes import FixedClock, RecordingMailer
 from tests.payments.fakes import RecordingPaymentProvider
+
+# `npm run test:faults` names this directory explicitly.
+collect_ignore = ["faults"]
+
+COUNT_BLOCKED_CONNECTIONS = text(
+    "SELECT count(*) FROM pg_stat_activity "
+    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 @pytest.fixture(scope="session")
@@ -94,6 +104,29 @@ def run_jobs(context):
             await job.run(context)
 
     return run_jobs
+
+
+@pytest.fixture
+def run_contending(context, session):
+    async def wait_for_blocked_connections(expected_count):
+        async with asyncio.timeout(30):
+            while True:
+                async with context.engine.connect() as connection:
+                    if await connection.scalar(COUNT_BLOCKED_CONNECTIONS) >= expected_count:
+                        return
+                await asyncio.sleep(0.01)
+
+    async def run_contending(invoice_id, *requests):
+        """Queue `requests` on the invoice's lock in the given order, then release them together."""
+        await lock_invoice(session, invoice_id=invoice_id)
+        tasks = []
+        for request in requests:
+            tasks.append(asyncio.create_task(request))
+            await wait_for_blocked_connections(len(tasks))
+        await session.rollback()
+        return await asyncio.gather(*tasks)
+
+    return run_contending
 
 
 @pytest.fixture

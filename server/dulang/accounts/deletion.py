@@ -7,12 +7,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dulang.accounts.models import Role, User
 from dulang.accounts.roles import LAST_STAFF_MESSAGE, is_last_staff_user
 from dulang.accounts.schemas import DeletionNotice
+from dulang.accounts.service import get_user
 from dulang.contributions import account_deletion as contributions
 from dulang.core.errors import ConflictError
 from dulang.core.media import MediaStorage
 from dulang.history.models import RecordType
 from dulang.history.service import delete_entries
 from dulang.orders import account_deletion as orders
+from dulang.payments.invoices import lock_invoices
+from dulang.payments.models import Invoice
 from dulang.registrations import account_deletion as registrations
 
 
@@ -40,8 +43,9 @@ async def delete_account(
                 detail=f"user id={user.id} has a blocking deletion notice",
             )
 
-    # The row lock makes a concurrent insert that references this user wait, and then fail.
-    await session.refresh(user, with_for_update=True)
+    # The user's lock makes a concurrent checkout or registration wait, and then fail.
+    await get_user(session, user_id=user.id, for_update=True)
+    await lock_invoices(session, Invoice.user_id == user.id)
     await orders.remove_user_data(session, user=user, media_storage=media_storage, now=now)
     await registrations.remove_user_data(session, user=user, media_storage=media_storage, now=now)
     await contributions.remove_user_data(session, user=user, media_storage=media_storage, now=now)

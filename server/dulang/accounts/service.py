@@ -23,13 +23,17 @@ def update_profile(user: User, update: ProfileUpdate) -> None:
 
 
 async def get_user(session: AsyncSession, *, user_id: uuid.UUID, for_update: bool = False) -> User:
-    """Return the user with `partner_restaurant` loaded."""
+    """Return the user with `partner_restaurant` loaded.
+
+    The lock is FOR NO KEY UPDATE. FOR UPDATE would also block foreign key checks, which other
+    transactions make while they hold an invoice's lock, and so deadlock with account deletion.
+    """
     user = await session.get(
         User,
         user_id,
         options=[joinedload(User.partner_restaurant)],
         populate_existing=True,
-        with_for_update={"of": User} if for_update else None,
+        with_for_update={"of": User, "key_share": True} if for_update else None,
     )
     if user is None:
         raise NotFoundError(

@@ -17,7 +17,6 @@ from dulang.orders.models import (
 )
 from dulang.orders.queries import IS_ACTIVE, SELECT_ORDERS
 from dulang.orders.transitions import cancel_by_customer, cancel_unpaid_order
-from dulang.payments.models import Invoice
 from dulang.payments.money import format_money
 
 
@@ -30,8 +29,7 @@ async def list_deletion_notices(
 async def remove_user_data(
     session: AsyncSession, *, user: User, media_storage: MediaStorage, now: datetime
 ) -> None:
-    # Deleting the user updates every one of these invoices and what each was issued for.
-    await session.execute(select(Invoice.id).filter_by(user_id=user.id).with_for_update())
+    """The caller has locked the user's invoices."""
     for order in await _list_active_orders(session, user):
         # The restaurant may have accepted the order since the notices were checked.
         if (notice := _build_notice(order, now)).is_blocking:

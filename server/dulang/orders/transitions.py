@@ -123,11 +123,6 @@ async def _close_order(
 
 
 async def _set_state(session: AsyncSession, order: Order, state: OrderState, now: datetime) -> None:
-    """Call this after the order's other changes, so that its row is updated only once.
-
-    PostgreSQL checks the foreign keys again on a second update, which locks the user after the
-    invoice and can deadlock with the deletion of the account.
-    """
     order.state = state
     order.timeline.append(
         OrderTransition(position=len(order.timeline), state=state, created_at=now)

@@ -10,7 +10,7 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from pydantic import BaseModel
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dulang.accounts.models import User
@@ -89,6 +89,13 @@ async def lock_invoice(session: AsyncSession, *, invoice_id: uuid.UUID) -> Invoi
     if invoice is None:
         raise build_not_found_error(invoice_id)
     return invoice
+
+
+async def lock_invoices(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """Lock the matching invoices, in id order so that two callers cannot deadlock."""
+    await session.execute(
+        select(Invoice.id).where(condition).order_by(Invoice.id).with_for_update()
+    )
 
 
 def build_not_found_error(invoice_id: uuid.UUID) -> NotFoundError:

@@ -7,7 +7,7 @@ from sqlalchemy.orm import joinedload, selectinload
 
 from dulang.accounts.models import User
 from dulang.core.pagination import PageParameters, RowPage, fetch_page
-from dulang.payments.invoices import build_not_found_error
+from dulang.payments.invoices import build_not_found_error, lock_invoices
 from dulang.payments.models import Invoice
 from dulang.registrations.models import Registration, RegistrationState
 from dulang.registrations.schemas import RegistrationFilter
@@ -48,14 +48,9 @@ async def get_registration(
 async def lock_registrations(
     session: AsyncSession, *conditions: ColumnElement[bool]
 ) -> Sequence[Registration]:
-    """Lock the matching registrations' invoices, in id order to avoid deadlocks, then read them."""
+    """Lock the matching registrations' invoices, then read them."""
     matching_ids = select(Registration.id).where(*conditions)
-    await session.execute(
-        select(Invoice.id)
-        .where(Invoice.id.in_(matching_ids))
-        .order_by(Invoice.id)
-        .with_for_update()
-    )
+    await lock_invoices(session, Invoice.id.in_(matching_ids))
     statement = select_registrations(*conditions).execution_options(populate_existing=True)
     return (await session.scalars(statement)).all()
 

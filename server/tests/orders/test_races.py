@@ -4,43 +4,14 @@ import asyncio
 import dataclasses
 
 import pytest
-from sqlalchemy import func, select, text
+from sqlalchemy import func, select
 
 from dulang.orders.jobs import expire_unaccepted_orders
 from dulang.orders.models import Order
-from dulang.payments.invoices import lock_invoice
 from dulang.payments.jobs import send_due_refunds
 from tests.fakes import FixedClock
 from tests.orders.builders import list_refunds, list_timeline_states
 from tests.payments.builders import add_idempotency_key, send_webhook
-
-COUNT_BLOCKED_CONNECTIONS = text(
-    "SELECT count(*) FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
-@pytest.fixture
-def run_contending(context, session):
-    async def wait_for_blocked_connections(expected_count):
-        async with asyncio.timeout(30):
-            while True:
-                async with context.engine.connect() as connection:
-                    if await connection.scalar(COUNT_BLOCKED_CONNECTIONS) >= expected_count:
-                        return
-                await asyncio.sleep(0.01)
-
-    async def run_contending(order, *requests):
-        """Queue `requests` on the order's lock in the given order, then release them together."""
-        await lock_invoice(session, invoice_id=order["id"])
-        tasks = []
-        for request in requests:
-            tasks.append(asyncio.create_task(request))
-            await wait_for_blocked_connections(len(tasks))
-        await session.rollback()
-        return await asyncio.gather(*tasks)
-
-    return run_contending
 
 
 @pytest.fixture
@@ -56,7 +27,9 @@ async def test_accept_against_cancel_has_one_winner(api, run_contending, is_acce
     order = await api.create_order("paid")
     requests = [api.post_action(order, "accept"), api.cancel_order(order)]
 
-    responses = await run_contending(order, *(requests if is_accept_first else requests[::-1]))
+    responses = await run_contending(
+        order["id"], *(requests if is_accept_first else requests[::-1])
+    )
 
     assert [response.status_code for response in responses] == [200, 409]
     order = await api.get_order(order)
@@ -94,7 +67,7 @@ async def test_doubled_checkout_creates_one_order(api, session):
 async def test_doubled_intent_request_creates_one_intent(api, run_contending):
     order = await api.create_order()
 
-    intents = await run_contending(order, api.create_intent(order), api.create_intent(order))
+    intents = await run_contending(order["id"], api.create_intent(order), api.create_intent(order))
 
     assert intents[0] == intents[1]
 
@@ -104,7 +77,7 @@ async def test_tripled_webhook_pays_once(api, client, run_contending, run_jobs, 
     intent = await api.create_intent(order)
 
     webhooks = [send_webhook(client, intent, id="event-1") for _ in range(3)]
-    responses = await run_contending(order, *webhooks)
+    responses = await run_contending(order["id"], *webhooks)
     await run_jobs()
 
     assert [response.status_code for response in responses] == [204, 204, 204]
@@ -129,7 +102,9 @@ async def test_webhook_against_account_deletion_refunds_once(
     intent = await api.create_intent(order)
     requests = [send_webhook(client, intent), client.delete("/me", headers=api.customer_headers)]
 
-    responses = await run_contending(order, *(requests if is_webhook_first else requests[::-1]))
+    responses = await run_contending(
+        order["id"], *(requests if is_webhook_first else requests[::-1])
+    )
     await run_jobs()
 
     assert [response.status_code for response in responses] == [204, 204]
@@ -140,7 +115,45 @@ async def test_accept_that_overtakes_account_deletion_blocks_it(api, client, run
     order = await api.create_order("paid")
 
     responses = await run_contending(
-        order, api.post_action(order, "accept"), client.delete("/me", headers=api.customer_headers)
+        order["id"],
+        api.post_action(order, "accept"),
+        client.delete("/me", headers=api.customer_headers),
     )
 
     assert [response.status_code for response in responses] == [200, 409]
+
+
+async def test_doubled_account_deletion_deletes_once(api, client, run_contending):
+    order = await api.create_order("paid")
+    requests = [client.delete("/me", headers=api.customer_headers) for _ in range(2)]
+
+    responses = await run_contending(order["id"], *requests)
+
+    assert [response.status_code for response in responses] == [204, 404]
+
+
+async def test_profile_edit_that_loses_to_account_deletion_is_a_conflict(
+    api, client, run_contending
+):
+    order = await api.create_order("paid")
+
+    responses = await run_contending(
+        order["id"],
+        client.delete("/me", headers=api.customer_headers),
+        client.patch("/me", json={"displayName": "Maryam"}, headers=api.customer_headers),
+    )
+
+    assert [response.status_code for response in responses] == [204, 409]
+
+
+async def test_checkout_that_loses_to_account_deletion_creates_nothing(
+    api, client, session, run_contending
+):
+    order = await api.create_order("paid")
+
+    responses = await run_contending(
+        order["id"], client.delete("/me", headers=api.customer_headers), api.post_order()
+    )
+
+    assert [response.status_code for response in responses] == [204, 409]
+    assert await session.scalar(select(func.count()).select_from(Order)) == 1

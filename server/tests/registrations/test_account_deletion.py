@@ -57,3 +57,31 @@ async def test_proof_photos_are_deleted(
     await client.delete("/me", headers=customer_headers)
 
     assert list_media_files(media_directory) == []
+
+
+async def test_scheduling_that_overtakes_deletion_does_not_deadlock(
+    client, customer_headers, paid_id, advance_state, run_contending, get_as_staff
+):
+    responses = await run_contending(
+        paid_id,
+        advance_state([paid_id], "scheduled"),
+        client.delete("/me", headers=customer_headers),
+    )
+
+    assert [response.status_code for response in responses] == [204, 204]
+    assert (await get_as_staff(paid_id))["state"] == "scheduled"
+
+
+async def test_deletion_locks_invoices_in_the_same_order_as_a_batch(
+    client, customer_headers, create_paid_registration, advance_state, run_contending
+):
+    ids = [await create_paid_registration()]
+    # Create rows until their storage order differs from their id order.
+    while ids == sorted(ids):
+        ids.append(await create_paid_registration())
+
+    responses = await run_contending(
+        ids[-1], advance_state(ids, "scheduled"), client.delete("/me", headers=customer_headers)
+    )
+
+    assert [response.status_code for response in responses] == [204, 204]
