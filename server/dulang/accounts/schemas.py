@@ -8,6 +8,7 @@ from pydantic import AfterValidator, Field
 from dulang.accounts.models import Role
 from dulang.core.countries import Country
 from dulang.core.errors import FieldValueError
+from dulang.core.mailer import ENCODED_WORD_PREFIX
 from dulang.core.pagination import PageParameters
 from dulang.core.schemas import RequestModel, ResponseModel
 
@@ -20,6 +21,8 @@ def normalize_email(email: str) -> str:
         address = validate_email(
             email.strip(), check_deliverability=False, allow_smtputf8=False, test_environment=True
         )
+        if ENCODED_WORD_PREFIX in address.local_part:
+            raise EmailNotValidError(f"the local part must not contain {ENCODED_WORD_PREFIX!r}")
     except EmailNotValidError as error:
         raise FieldValueError(message="Enter a valid email address", detail=str(error)) from error
     return f"{address.local_part}@{address.ascii_domain}".lower()

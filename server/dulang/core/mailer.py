@@ -14,6 +14,8 @@ from pydantic import AnyUrl, BaseModel
 # Below the app's 10 s request timeout, so that the app shows the server's message.
 SMTP_TIMEOUT_SECONDS = 8
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "[::1]"}
+# The email package decodes what follows this in a header value (RFC 2047).
+ENCODED_WORD_PREFIX = "=?"
 
 templates = Environment(
     loader=PackageLoader("dulang.core"),
@@ -80,8 +82,8 @@ def build_message(email: Email, *, sender: str) -> EmailMessage:
     message = EmailMessage()
     message["From"] = sender
     message["To"] = email.recipient
-    # A subject can quote users' text, and a header cannot hold line breaks.
-    message["Subject"] = " ".join(email.subject.split())
+    # A subject can quote users' text, and a header cannot hold line breaks, even encoded ones.
+    message["Subject"] = " ".join(email.subject.split()).replace(ENCODED_WORD_PREFIX, "= ?")
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
     message.set_content(templates.get_template("email.txt").render(email=email))

@@ -160,3 +160,9 @@ async def test_smtp_failure_does_not_start_the_cooldown(client, mailer):
     mailer.is_failing = False
 
     assert (await request_code(client)).status_code == 204
+
+
+async def test_address_that_would_decode_to_another_is_rejected(client, mailer):
+    response = await request_code(client, "=?utf-8?q?aisyah?=@example.com")
+
+    assert (response.status_code, mailer.sent_emails) == (422, [])

@@ -1,4 +1,5 @@
 import socket
+from email import message_from_bytes
 
 import pytest
 from pydantic import AnyUrl
@@ -30,6 +31,14 @@ def test_line_break_in_a_subject_adds_no_header():
     message = build_message(build_email(subject="Hi\r\nBcc: b@example.com"), sender=SENDER)
 
     assert (message["Subject"], message["Bcc"]) == ("Hi Bcc: b@example.com", None)
+
+
+def test_encoded_line_break_in_a_subject_adds_no_header():
+    email = build_email(subject="Hi =?utf-8?q?=0D=0ABcc:_b@example.com?=")
+
+    message = message_from_bytes(build_message(email, sender=SENDER).as_bytes())
+
+    assert message["Bcc"] is None
 
 
 async def test_refused_connection_raises_a_delivery_error():
