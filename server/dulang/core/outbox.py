@@ -35,8 +35,7 @@ def queue_email(session: AsyncSession, *, email: Email, now: datetime) -> None:
 
 
 async def send_queued_emails(context: AppContext) -> None:
-    now = context.clock.get_time()
-    while await _send_next_email(context, now):
+    while await _send_next_email(context, context.clock.get_time()):
         pass
 
 

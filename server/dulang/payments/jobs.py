@@ -28,8 +28,9 @@ async def close_overdue_invoices(context: AppContext) -> None:
 
 
 async def send_due_refunds(context: AppContext) -> None:
-    now = context.clock.get_time()
     while provider := context.payment_provider:
+        # Provider calls take seconds, so one reading for a backlog would date claims in the past.
+        now = context.clock.get_time()
         async with open_transaction(context.engine) as session:
             refund = await claim_due_refund(session, now=now)
             if refund is None:

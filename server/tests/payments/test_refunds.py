@@ -1,5 +1,6 @@
 import pytest
 
+from dulang.payments.jobs import send_due_refunds
 from dulang.payments.refunds import count_failing_refunds
 from tests.orders.builders import list_refunds
 
@@ -74,3 +75,23 @@ async def test_staff_retry_sends_a_refund_once(
 
     assert [refund["state"] for refund in refunds] == ["succeeded", "succeeded"]
     assert payment_provider.refund_call_count == 4
+
+
+async def test_refund_in_a_slow_backlog_is_dated_when_it_is_sent(
+    api, context, payment_provider, clock
+):
+    orders = [await api.create_order("paid") for _ in range(2)]
+    for order in orders:
+        await api.cancel_order(order)
+
+    async def send_slow_refund(**_):
+        clock.advance(seconds=7)
+
+    payment_provider.send_refund = send_slow_refund
+    await send_due_refunds(context)
+
+    refunds = [(await api.get_order(order))["payment"]["refunds"][0] for order in orders]
+    assert {refund["refundedAt"] for refund in refunds} == {
+        "2027-01-15T04:07:00Z",
+        "2027-01-15T04:07:07Z",
+    }
