@@ -5,6 +5,7 @@ They are coroutines because FastAPI runs a plain function in a worker thread.
 
 from collections.abc import AsyncIterator
 from datetime import datetime
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -40,7 +41,13 @@ async def get_current_time(context: Context) -> datetime:
 
 async def get_client_address(request: Request) -> str:
     """Return the peer address. uvicorn reads X-Forwarded-For only from trusted proxies."""
-    return request.client.host if request.client else "unknown"
+    host = request.client.host if request.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    # An IPv6 subscriber can use any address of a /64 network.
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 # With scope="function" the commit precedes the response, so a failed commit is never a 200.

@@ -9,7 +9,6 @@ import contextlib
 import uuid
 from collections.abc import AsyncIterator
 
-from asyncpg import PostgresError
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, status
 from pydantic import BaseModel, ValidationError
 from sqlalchemy.exc import SQLAlchemyError
@@ -22,6 +21,7 @@ from dulang.core.errors import UnauthorizedError
 from dulang.events.hub import EventHub, Subscription
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
+MAX_MESSAGE_LENGTH = 1000
 UNAUTHORIZED_CLOSE_CODE = 4401
 
 
@@ -49,7 +49,7 @@ async def stream_events(websocket: WebSocket, context: Context) -> None:
             await _serve_client(websocket, context)
         except (UnauthorizedError, ValidationError):
             await websocket.close(UNAUTHORIZED_CLOSE_CODE)
-        except (OSError, PostgresError, SQLAlchemyError):
+        except (OSError, SQLAlchemyError):
             # The first message timed out or the database is unreachable.
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
@@ -94,6 +94,9 @@ async def _receive_text(websocket: WebSocket) -> str:
     """Return the next message, or "" for a binary one, on which receive_text raises KeyError."""
     message = await websocket.receive()
     if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect
+    if len(message.get("text") or message.get("bytes") or "") > MAX_MESSAGE_LENGTH:
+        await websocket.close(status.WS_1009_MESSAGE_TOO_BIG)
         raise WebSocketDisconnect
     return message.get("text") or ""
 

@@ -129,3 +129,12 @@ async def test_changes_resume_after_the_database_connection_is_cut(api, session,
     assert await receive_message(websocket) == {"type": "ready"}
     await api.post_action(order, "accept")
     assert await receive_message(websocket) == {"type": "order", "id": order["id"]}
+
+
+@pytest.mark.parametrize("is_signed_in", [False, True])
+async def test_oversized_message_closes_the_connection(connect, customer_headers, is_signed_in):
+    websocket = await connect(customer_headers if is_signed_in else None)
+
+    await websocket.send("a" * (router.MAX_MESSAGE_LENGTH + 1))
+
+    assert await receive_close_code(websocket) == 1009

@@ -2,6 +2,7 @@ from unittest.mock import ANY
 
 import pytest
 
+from dulang.ingredients.router import CHECK_RATE_LIMIT
 from dulang.ingredients.schemas import MAX_INGREDIENT_TEXT_LENGTH
 
 
@@ -40,3 +41,12 @@ async def test_unpaired_surrogate_is_422(client):
     )
 
     assert response.status_code == 422
+
+
+async def test_checks_beyond_the_rate_limit_are_refused(client):
+    responses = [
+        await client.post("/ingredients/check", json={"text": "salt"})
+        for _ in range(CHECK_RATE_LIMIT.max_request_count + 1)
+    ]
+
+    assert [response.status_code for response in responses[-2:]] == [200, 429]
