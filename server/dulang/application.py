@@ -4,19 +4,22 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
-from dulang.core.access_log import configure_access_log
 from dulang.core.body_limit import BodyLimitMiddleware
 from dulang.core.clock import Clock
 from dulang.core.context import AppContext
 from dulang.core.database import create_database_engine
 from dulang.core.error_handlers import add_error_handlers
+from dulang.core.logs import configure_logging
 from dulang.core.mailer import Mailer
 from dulang.core.media import MediaStorage
-from dulang.core.scheduler import create_scheduler
+from dulang.core.scheduler import schedule_jobs
 from dulang.core.settings import Settings
 from dulang.jobs import JOBS
 from dulang.payments.provider import PaymentProvider
 from dulang.routes import create_api
+
+# Jobs skip locked rows, so the locks of a frozen or unreachable process must not last.
+IDLE_TRANSACTION_TIMEOUT = "2min"
 
 
 def create_app(
@@ -26,7 +29,9 @@ def create_app(
     app = create_api(lifespan=run_background_jobs)
     app.state.context = AppContext(
         settings=settings,
-        engine=create_database_engine(settings.database_url),
+        engine=create_database_engine(
+            settings.database_url, idle_transaction_timeout=IDLE_TRANSACTION_TIMEOUT
+        ),
         clock=clock,
         mailer=mailer,
         media_storage=MediaStorage(settings.media_directory),
@@ -35,15 +40,13 @@ def create_app(
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     add_error_handlers(app)
-    configure_access_log()
+    configure_logging()
     return app
 
 
 @asynccontextmanager
 async def run_background_jobs(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
-    scheduler = create_scheduler(context, JOBS)
-    scheduler.start()
-    yield
-    scheduler.shutdown(wait=False)
+    async with schedule_jobs(context, JOBS):
+        yield
     await context.engine.dispose()

@@ -2,10 +2,15 @@ import asyncio
 
 from alembic import context
 from sqlalchemy import Connection
+from sqlalchemy.dialects.postgresql.base import PGDialect
 
 import dulang.application  # noqa: F401  (imports every model)
 from dulang.core.database import Base, create_database_engine
 from dulang.core.settings import DatabaseSettings
+from dulang.restaurants.models import Cube
+
+# Autogeneration reflects the existing columns, and SQLAlchemy does not know this extension's type.
+PGDialect.ischema_names["cube"] = Cube
 
 
 def run_migrations(connection: Connection) -> None:

@@ -5,7 +5,6 @@ from collections.abc import Awaitable, Callable
 from typing import NoReturn, TypeVar
 
 import typer
-from asyncpg import PostgresError
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -41,7 +40,7 @@ async def _run_operation(
         async with open_transaction(engine) as session:
             try:
                 await session.connection()
-            except (OSError, PostgresError) as error:
+            except ConnectionError as error:
                 exit_with_error(f"cannot connect to DATABASE_URL: {error}")
             return await operation(session)
     finally:

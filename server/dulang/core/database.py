@@ -6,9 +6,9 @@ from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Any, ClassVar
 
-from sqlalchemy import DateTime, Enum, MetaData, Text, event
+from asyncpg import PostgresError
+from sqlalchemy import DateTime, Dialect, Enum, MetaData, Text, event, exc
 from sqlalchemy.engine.interfaces import DBAPIConnection
-from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 from sqlalchemy.pool import ConnectionPoolEntry
@@ -16,6 +16,9 @@ from sqlalchemy.pool import ConnectionPoolEntry
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_SIZE = 20
 PREPARED_STATEMENT_CACHE_SIZE = 300
+# Connection failures, a read-only standby, an idle transaction's timeout, deadlocks, exhausted
+# resources and shutdowns: https://www.postgresql.org/docs/current/errcodes-appendix.html
+TRANSIENT_SQLSTATE_PREFIXES = ("08", "25006", "25P03", "40", "53", "57")
 
 
 class Base(DeclarativeBase):
@@ -41,15 +44,21 @@ class Base(DeclarativeBase):
     }
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
+def create_database_engine(
+    database_url: str, *, idle_transaction_timeout: str = "0"
+) -> AsyncEngine:
+    """`idle_transaction_timeout` is a PostgreSQL duration, and "0" means none."""
     engine = create_async_engine(
         "postgresql+asyncpg://",
         # asyncpg parses the URL itself, so libpq parameters such as sslmode work.
         connect_args={
             "dsn": database_url,
             "timeout": CONNECT_TIMEOUT_SECONDS,
-            # JIT compilation takes longer than any of our queries.
-            "server_settings": {"jit": "off"},
+            "server_settings": {
+                # JIT compilation takes longer than any of our queries.
+                "jit": "off",
+                "idle_in_transaction_session_timeout": idle_transaction_timeout,
+            },
             "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
         },
         pool_size=POOL_SIZE,
@@ -60,7 +69,26 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         hide_parameters=True,
     )
     event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    event.listen(engine.sync_engine, "do_connect", _open_connection)
     return engine
+
+
+def is_transient_database_error(error: Exception) -> bool:
+    """Tell an outage or an overload, which a retry can outlast, from a defect in the code."""
+    if isinstance(error, exc.DBAPIError):
+        sqlstate = getattr(error.orig, "sqlstate", None) or ""
+        return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES)
+    return isinstance(error, ConnectionError | exc.TimeoutError)
+
+
+def _open_connection(
+    dialect: Dialect, _: ConnectionPoolEntry, arguments: list[Any], parameters: dict[str, Any]
+) -> DBAPIConnection:
+    """Raise every failure to connect as ConnectionError; the driver raises many types."""
+    try:
+        return dialect.connect(*arguments, **parameters)
+    except (OSError, PostgresError, dialect.loaded_dbapi.Error) as error:
+        raise ConnectionError(str(error) or type(error).__name__) from error
 
 
 def _reject_closed_connection(_: DBAPIConnection, entry: ConnectionPoolEntry, __: object) -> None:
@@ -70,7 +98,7 @@ def _reject_closed_connection(_: DBAPIConnection, entry: ConnectionPoolEntry, __
     every request three round trips.
     """
     if entry.driver_connection is None or entry.driver_connection.is_closed():
-        raise DisconnectionError("the server closed the connection")
+        raise exc.DisconnectionError("the server closed the connection")
 
 
 @asynccontextmanager

@@ -3,19 +3,23 @@
 import logging
 from http import HTTPStatus
 
-from asyncpg import PostgresError
+from asyncpg import ForeignKeyViolationError, UniqueViolationError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy import exc
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
+from dulang.core.database import is_transient_database_error
 from dulang.core.errors import ApiError, FieldValueError
+from dulang.core.logs import describe_error
 from dulang.core.schemas import ResponseModel
 
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_ERROR_COUNT = 10
+RACE_SQLSTATES = (ForeignKeyViolationError.sqlstate, UniqueViolationError.sqlstate)
 RETRY_MESSAGE = "Something went wrong on our side. Please try again."
 
 
@@ -34,9 +38,7 @@ def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(_handle_api_error)
     app.exception_handler(RequestValidationError)(_handle_validation_error)
     app.exception_handler(HTTPException)(_handle_http_error)
-    app.exception_handler(exc.IntegrityError)(_handle_integrity_error)
-    # asyncpg raises OSError and PostgresError unwrapped while it connects.
-    for error_class in (exc.DBAPIError, exc.TimeoutError, PostgresError, OSError):
+    for error_class in (exc.DBAPIError, exc.TimeoutError, StaleDataError, ConnectionError):
         app.exception_handler(error_class)(_handle_database_error)
     app.exception_handler(Exception)(_handle_unexpected_error)
 
@@ -70,24 +72,31 @@ async def _handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
     )
 
 
-async def _handle_integrity_error(_: Request, error: exc.IntegrityError) -> JSONResponse:
-    """Handle a lost race, such as an insert whose parent row was deleted concurrently."""
-    detail = f"constraint violation: {_describe_database_error(error)}"
-    logger.warning(detail)
-    return build_error_response(
-        HTTPStatus.CONFLICT,
-        code="concurrent_change",
-        message="That changed just now. Please try again.",
-        detail=detail,
-    )
-
-
 async def _handle_database_error(_: Request, error: Exception) -> JSONResponse:
-    detail = f"database operation failed: {_describe_database_error(error)}"
+    """Handle a lost race or an outage. Any other error is a defect, and becomes a logged 500."""
+    if _is_lost_race(error):
+        detail = f"a concurrent transaction changed the row: {describe_error(error)}"
+        logger.warning(detail)
+        return build_error_response(
+            HTTPStatus.CONFLICT,
+            code="concurrent_change",
+            message="That changed just now. Please try again.",
+            detail=detail,
+        )
+    if not is_transient_database_error(error):
+        raise error
+    detail = f"database is unavailable: {describe_error(error.__cause__ or error)}"
     logger.error(detail)
     return build_error_response(
         HTTPStatus.SERVICE_UNAVAILABLE, code="database_error", message=RETRY_MESSAGE, detail=detail
     )
+
+
+def _is_lost_race(error: Exception) -> bool:
+    """Match, for example, an insert or an update whose user was deleted concurrently."""
+    if isinstance(error, exc.IntegrityError):
+        return getattr(error.orig, "sqlstate", None) in RACE_SQLSTATES
+    return isinstance(error, StaleDataError)
 
 
 async def _handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
@@ -97,9 +106,3 @@ async def _handle_unexpected_error(_: Request, error: Exception) -> JSONResponse
         message=RETRY_MESSAGE,
         detail=f"unhandled {type(error).__name__}",
     )
-
-
-def _describe_database_error(error: Exception) -> str:
-    """Name the error without PostgreSQL's message, which can quote users' values."""
-    cause = error.orig if isinstance(error, exc.DBAPIError) else error
-    return f"{type(cause).__name__}, sqlstate={getattr(cause, 'sqlstate', None)}"

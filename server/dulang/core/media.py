@@ -1,7 +1,9 @@
 """Stores photos in the media directory, in step with the database transaction."""
 
+import asyncio
 import contextlib
 import logging
+import os
 import uuid
 from enum import StrEnum
 from pathlib import Path
@@ -47,6 +49,9 @@ class MediaStorage:
             await aiofiles.os.makedirs(path.parent, exist_ok=True)
             async with aiofiles.open(path, "wb") as file:
                 await file.write(content)
+                # The file must be durable before the row that names it is.
+                await file.flush()
+                await asyncio.to_thread(os.fsync, file.fileno())
         except OSError as error:
             logger.error("cannot write to MEDIA_DIRECTORY: %s", error)
             raise ServiceUnavailableError(

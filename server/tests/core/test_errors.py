@@ -2,7 +2,10 @@ import dataclasses
 import socket
 
 import pytest
+from httpx2 import ASGITransport, AsyncClient
+from sqlalchemy import text
 
+from dulang.accounts import service
 from dulang.core.body_limit import MAX_JSON_BODY_BYTES
 from dulang.core.database import create_database_engine
 
@@ -52,3 +55,39 @@ async def test_unreachable_database_is_reported(client, shared_app, context):
 
     shared_app.state.context = context
     assert (response.status_code, response.json()["code"]) == (503, "database_error")
+
+
+@pytest.mark.parametrize(
+    ("sqlstate", "expected_status"),
+    [
+        ("40P01", 503),
+        ("57P01", 503),
+        ("23505", 409),
+        ("23502", 500),
+        ("22003", 500),
+        ("42703", 500),
+    ],
+)
+async def test_only_outages_and_races_are_reported_as_retryable(
+    shared_app, staff_headers, monkeypatch, sqlstate, expected_status
+):
+    async def raise_database_error(session, **_):
+        await session.execute(text(f"DO $$ BEGIN RAISE SQLSTATE '{sqlstate}'; END $$"))
+
+    monkeypatch.setattr(service, "search_users", raise_database_error)
+    transport = ASGITransport(shared_app, raise_app_exceptions=False)
+    async with AsyncClient(transport=transport, base_url="http://test") as client:
+        response = await client.get("/staff/users", headers=staff_headers)
+
+    assert response.status_code == expected_status
+    assert response.json().keys() == {"code", "message", "detail"}
+
+
+async def test_file_error_reaches_the_server_log(client, staff_headers, monkeypatch):
+    async def raise_file_error(*_, **__):
+        raise FileNotFoundError
+
+    monkeypatch.setattr(service, "search_users", raise_file_error)
+
+    with pytest.raises(FileNotFoundError):
+        await client.get("/staff/users", headers=staff_headers)
