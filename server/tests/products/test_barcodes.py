@@ -1,5 +1,7 @@
+import re
+
 import pytest
-from hypothesis import given, seed
+from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 
 from dulang.core.errors import FieldValueError
@@ -56,3 +58,17 @@ def test_any_single_wrong_digit_is_rejected(barcode, position, difference):
 
     with pytest.raises(FieldValueError):
         normalize_barcode(f"{barcode[:index]}{wrong_digit}{barcode[index + 1 :]}")
+
+
+@seed(1)
+@settings(database=None, deadline=None, max_examples=300)
+@given(
+    st.text() | st.text(st.characters(categories=["Nd", "No", "Zs", "Pd"]), min_size=8, max_size=14)
+)
+def test_arbitrary_text_gives_a_key_or_the_barcode_error(text):
+    try:
+        key = normalize_barcode(text)
+    except FieldValueError:
+        return
+
+    assert re.fullmatch("[0-9]{8}|[0-9]{13}", key)

@@ -1,8 +1,9 @@
 import pytest
-from hypothesis import given
+from hypothesis import given, seed, settings
 from hypothesis import strategies as st
+from pydantic import TypeAdapter
 
-from dulang.restaurants.hours import WEEKDAYS
+from dulang.restaurants.hours import WEEKDAYS, WeeklyHours
 from dulang.restaurants.osm_hours import format_osm_hours, parse_osm_hours
 
 
@@ -60,6 +61,32 @@ CLOCK_TIMES = st.times().map(lambda value: f"{value:%H:%M}")
 DAILY_HOURS = st.lists(st.lists(CLOCK_TIMES, min_size=2, max_size=2), max_size=3)
 
 
+@seed(1)
+@settings(database=None, deadline=None)
 @given(st.fixed_dictionaries(dict.fromkeys(WEEKDAYS, DAILY_HOURS)))
 def test_formatted_hours_parse_back_unchanged(hours):
     assert parse_osm_hours(format_osm_hours(hours)) == hours
+
+
+SELECTORS = st.sampled_from(["", "Mo", "Sa-Tu", "Mo,We", "Su-Su", "PH", "Fr,PH", "٣"])
+TIMES = st.builds(
+    "{}:{:02}{}".format,
+    st.integers(0, 49),
+    st.sampled_from([0, 59, 60]),
+    st.sampled_from(["", "", "am", "pm"]),
+)
+INTERVALS = st.lists(st.builds("{}-{}".format, TIMES, TIMES), max_size=3).map(",".join)
+RULES = st.builds("{} {} {}".format, SELECTORS, INTERVALS, st.sampled_from(["", "", "off", "24/7"]))
+RULE_LISTS = st.builds(str.join, st.sampled_from(["; ", ", "]), st.lists(RULES, max_size=3))
+
+
+@seed(1)
+@settings(database=None, deadline=None, max_examples=500)
+@given(st.text() | RULE_LISTS)
+def test_arbitrary_text_gives_valid_hours_or_a_value_error(text):
+    try:
+        hours = parse_osm_hours(text)
+    except ValueError:
+        return
+
+    assert TypeAdapter(WeeklyHours).validate_python(hours) == hours
