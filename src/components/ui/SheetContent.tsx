@@ -1,8 +1,15 @@
 import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore, type StoreApi } from 'zustand';
 
 import { COLORS, MIN_TOUCH_SIZE, OUTLINE, RADII, SCREEN_GUTTER, SPACING } from '@/theme';
@@ -39,10 +46,10 @@ export function SheetContent({
 }: SheetContentProps & ClosingProps): ReactElement {
   const isClosing = useStore(closingStore);
   const insets = useSafeAreaInsets();
-  const { height: frameHeight } = useSafeAreaFrame();
+  const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const bottomOffset = Math.max(keyboardHeight, insets.bottom) + SPACING.md;
-  const maxHeight = frameHeight - insets.top - bottomOffset - SPACING.xl;
+  const maxHeight = windowHeight - insets.top - bottomOffset - SPACING.xl;
   const scrollViewRef = useRef<ScrollView>(null);
   const bodyRef = useRef<View>(null);
 
