@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { clearUserQueries, queryClient } from '@/services/api/queryClient';
+import { clearUserQueries, CURRENT_USER_QUERY_KEY, queryClient } from '@/services/api/queryClient';
 import { fetchCurrentUser } from '@/services/account';
 import {
   selectSessionOwner,
@@ -33,7 +33,7 @@ export function SessionObserver(): null {
 
   // Staff can change a role at any time, so this also runs whenever the app is resumed.
   useQuery({
-    queryKey: ['currentUser', userId],
+    queryKey: [...CURRENT_USER_QUERY_KEY, userId],
     enabled: userId !== undefined,
     queryFn: async ({ signal }) => {
       const user = await fetchCurrentUser(signal);

@@ -1,6 +1,8 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { ApiError, NetworkError } from '@/services/api/errors';
+import { ApiError, hasErrorStatus, NetworkError } from '@/services/api/errors';
+
+export const CURRENT_USER_QUERY_KEY = ['currentUser'];
 
 const MAX_RETRY_COUNT = 2;
 
@@ -11,7 +13,21 @@ export function shouldRetry(failureCount: number, error: Error): boolean {
   return error instanceof NetworkError && !error.isTimeout;
 }
 
+/** A 403 means that the user's role has changed, and the new role closes the screen. */
+function refreshUserIfForbidden(error: Error): void {
+  if (hasErrorStatus(error, 403)) {
+    void queryClient.invalidateQueries({ queryKey: CURRENT_USER_QUERY_KEY });
+  }
+}
+
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError: (error, query) => {
+      // A proxy that refuses every request would otherwise cause a refetch loop.
+      if (query.queryKey[0] !== CURRENT_USER_QUERY_KEY[0]) refreshUserIfForbidden(error);
+    },
+  }),
+  mutationCache: new MutationCache({ onError: refreshUserIfForbidden }),
   defaultOptions: {
     // Nothing pauses offline: a paused query would show its skeleton indefinitely, and a paused
     // mutation would be sent long after the user gave up on it.

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createErrorReply } from '../../support/fakeNetwork';
 import { renderApp } from '../../support/render';
 import { buildUser } from '../../support/users';
 
@@ -18,4 +19,19 @@ test('the staff home shows how many items are waiting', async () => {
   });
 
   expect(await screen.findByRole('button', { name: 'Certificates, 12 waiting' })).toBeVisible();
+});
+
+test('a refused request closes the screen of a role that was taken away', async () => {
+  const app = await renderApp('/staff', {
+    user: buildUser({ role: 'staff' }),
+    replies: { 'GET /staff/overview': createErrorReply(500) },
+  });
+  app.network.setReplies({
+    'GET /staff/overview': createErrorReply(403),
+    'GET /me': buildUser({ role: 'customer' }),
+  });
+
+  await app.events.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText("You don't have access")).toBeVisible();
 });
