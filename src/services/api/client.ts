@@ -19,6 +19,24 @@ class ApiRequest extends Request {
   }
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    if (signal.aborted) reject(signal.reason);
+    signal.addEventListener('abort', () => reject(signal.reason));
+  });
+}
+
+/**
+ * Reads a JSON body until `signal` aborts. On Android, Expo's fetch leaves a read pending forever
+ * if the connection drops, or the request is aborted, after the headers have arrived.
+ */
+async function bufferJsonBody(response: Response, signal: AbortSignal): Promise<Response> {
+  const { status, headers } = response;
+  if (!headers.get('Content-Type')?.includes('json')) return response;
+  const body = await Promise.race([response.text(), rejectOnAbort(signal)]);
+  return new Response(body || null, { status, headers });
+}
+
 async function sendRequest(request: Request): Promise<Response> {
   const { token } = useSessionStore.getState();
   if (token) request.headers.set('Authorization', `Bearer ${token}`);
@@ -28,7 +46,7 @@ async function sendRequest(request: Request): Promise<Response> {
     const signal = AbortSignal.any([request.signal, timeoutSignal]);
     const response = await fetch(request, { signal });
     if (response.status === 401 && token) useSessionStore.getState().expireSession(token);
-    return response;
+    return await bufferJsonBody(response, signal);
   } catch (cause) {
     throw new NetworkError({ isTimeout: timeoutSignal.aborted, cause });
   }

@@ -61,6 +61,14 @@ test('a request times out after 10 seconds', async () => {
   expect(createTimeout).toHaveBeenCalledWith(10_000);
 });
 
+test('a request times out when its response body never arrives', async () => {
+  jest.spyOn(AbortSignal, 'timeout').mockReturnValue(AbortSignal.timeout(20));
+  jest.spyOn(Response.prototype, 'text').mockReturnValue(new Promise(() => {}));
+  installFakeNetwork({ 'GET /me': user });
+
+  await expect(fetchProfile()).rejects.toMatchObject({ name: 'NetworkError', isTimeout: true });
+});
+
 test('an upload is sent as multipart with a longer timeout', async () => {
   const createTimeout = jest.spyOn(AbortSignal, 'timeout');
   const network = installFakeNetwork({ 'PATCH /me': user });
