@@ -2,7 +2,7 @@ import type { CSSProperties, KeyboardEvent, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { BarcodeViewProps, CameraAdapter } from '@/adapters/camera/camera';
-import { useIsCameraActive } from '@/adapters/camera/useIsCameraActive';
+import { useIsScreenActive } from '@/adapters/useIsScreenActive';
 import type { PermissionState } from '@/adapters/permission/permission';
 import { COLORS, FONT_FAMILIES, MIN_TOUCH_SIZE, RADII } from '@/theme';
 
@@ -21,7 +21,7 @@ export function setCameraPermission(state: PermissionState): void {
 }
 
 function BrowserBarcodeView({ isTorchOn, onScan, style }: BarcodeViewProps): ReactElement {
-  const isActive = useIsCameraActive();
+  const isActive = useIsScreenActive();
 
   function handleKeyDown({ key, currentTarget }: KeyboardEvent<HTMLInputElement>): void {
     if (key !== 'Enter') return;

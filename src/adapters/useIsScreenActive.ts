@@ -7,9 +7,10 @@ function subscribeToAppState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-export function useIsCameraActive(): boolean {
+/** False while another screen covers the caller's, and while the app is in the background. */
+export function useIsScreenActive(): boolean {
   const isFocused = useIsFocused();
-  // iOS reports `inactive` under Control Centre, where the preview is still visible.
+  // iOS reports `inactive` under Control Centre, where the screen is still visible.
   const isInForeground = useSyncExternalStore(
     subscribeToAppState,
     () => AppState.currentState !== 'background'

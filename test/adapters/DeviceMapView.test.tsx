@@ -1,13 +1,17 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Text } from 'react-native';
+import { AppState, Platform, Text } from 'react-native';
 import NativeMapView, { Marker } from 'react-native-maps';
 
 import { DeviceMapView } from '@/adapters/map/DeviceMapView';
 import type { MapViewHandle, MapViewProps } from '@/adapters/map/map';
 import { createRegion } from '@/adapters/map/mapRegion';
 
+import { changeAppState } from '../support/changeAppState';
+
 const mockAnimateToRegion = jest.fn();
+
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
 jest.mock('react-native-maps', () => {
   const { Component } = require('react');
@@ -47,7 +51,14 @@ function approximate(values: object) {
   );
 }
 
-beforeEach(() => void jest.useFakeTimers());
+function createMarkers(...ids: string[]) {
+  return ids.map((id) => ({ ...MARKER, id }));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  AppState.currentState = 'active';
+});
 
 test('draws markers and the region in GCJ-02 in China', () => {
   render(createMap());
@@ -135,6 +146,52 @@ test('stops tracking a drawn marker until its contentKey changes', () => {
   screen.rerender(createMap({ markers: [{ ...MARKER, contentKey: '12' }] }));
 
   expect(getNativeMarker().props.tracksViewChanges).toBe(true);
+});
+
+test('appends a new marker after the mounted ones, whatever the order of the list', () => {
+  render(createMap({ markers: createMarkers('a', 'b', 'c') }));
+
+  screen.rerender(createMap({ markers: createMarkers('d', 'c', 'a') }));
+
+  const markerIds = screen.UNSAFE_getAllByType(Marker).map(({ props }) => props.identifier);
+  expect(markerIds).toEqual(['a', 'c', 'd']);
+});
+
+test('mounts the selected marker again after an appended one', () => {
+  const selectedMarker = { ...MARKER, id: 'selected', isSelected: true };
+  render(createMap({ markers: [selectedMarker, ...createMarkers('a')] }));
+  act(() => jest.runOnlyPendingTimers());
+
+  screen.rerender(createMap({ markers: [selectedMarker, ...createMarkers('a', 'b')] }));
+
+  expect(screen.UNSAFE_getAllByType(Marker).map(({ props }) => props)).toMatchObject([
+    { identifier: 'a', tracksViewChanges: false },
+    { identifier: 'b', tracksViewChanges: true },
+    { identifier: 'selected', tracksViewChanges: true },
+  ]);
+});
+
+test('replaces the native map after the background, on Android only', async () => {
+  render(createMap());
+  const firstInstance = getNativeMap().instance;
+
+  await changeAppState('background');
+  await changeAppState('active');
+
+  expect(getNativeMap().instance !== firstInstance).toBe(Platform.OS === 'android');
+});
+
+test('a replaced Android map opens at the last settled region', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  render(createMap());
+  const region = { ...NATIVE_SHANGHAI, latitudeDelta: 0.1, longitudeDelta: 0.2 };
+  fireEvent(getNativeMap(), 'regionChangeComplete', region);
+
+  await changeAppState('background');
+  await changeAppState('active');
+  platform.restore();
+
+  expect(getNativeMap().props.initialRegion).toEqual(approximate(region));
 });
 
 test("hides the provider's points of interest", () => {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { BarcodeViewProps, CameraAdapter } from '@/adapters/camera/camera';
-import { useIsCameraActive } from '@/adapters/camera/useIsCameraActive';
 import { toPermissionState } from '@/adapters/permission/toPermissionState';
+import { useIsScreenActive } from '@/adapters/useIsScreenActive';
 import { COLORS } from '@/theme';
 
 const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a'] };
@@ -15,7 +15,7 @@ function DeviceBarcodeView({
   onMountError,
   style,
 }: BarcodeViewProps): ReactElement {
-  const isActive = useIsCameraActive();
+  const isActive = useIsScreenActive();
 
   // CameraView's `active` prop is iOS-only; unmounting releases the camera on both platforms.
   return (

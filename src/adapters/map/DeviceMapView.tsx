@@ -1,15 +1,16 @@
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import NativeMapView, { type MapPressEvent } from 'react-native-maps';
+import NativeMapView, { type MapPressEvent, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { DeviceMapMarker } from '@/adapters/map/DeviceMapMarker';
+import { DeviceMapMarkers } from '@/adapters/map/DeviceMapMarkers';
 import type { MapRegion, MapViewProps } from '@/adapters/map/map';
 import {
   fromNativeCoordinate,
   fromNativeRegion,
   toNativeRegion,
 } from '@/adapters/map/nativeGeometry';
+import { useNativeMapInstance } from '@/adapters/map/useNativeMapInstance';
 
 const MOVE_DURATION_MS = 350;
 // On iOS the map can report a marker's tap too, once its double-tap recognizer has timed out.
@@ -35,7 +36,10 @@ export function DeviceMapView({
   const mapRef = useRef<NativeMapView>(null);
   const markerPressTimeRef = useRef(-Infinity);
   const moveDuration = useReducedMotion() ? 0 : MOVE_DURATION_MS;
-  const [isReady, setIsReady] = useState(false);
+  const [settledRegion, setSettledRegion] = useState<MapRegion>();
+  const instance = useNativeMapInstance(settledRegion);
+  const [readyKey, setReadyKey] = useState<number>();
+  const isReady = readyKey === instance.key;
   // Android discards a move that is requested before the map is ready, so moves go through state.
   const [requestedRegion, setRequestedRegion] = useState<MapRegion | null>(null);
   const appliedRegionRef = useRef<MapRegion | null>(null);
@@ -53,7 +57,11 @@ export function DeviceMapView({
     onPress?.(fromNativeCoordinate(nativeEvent.coordinate, country));
   }
 
-  const nativeRegion = toNativeRegion(initialRegion, country);
+  function handleRegionSettle(nativeRegion: Region): void {
+    const region = fromNativeRegion(nativeRegion, country);
+    setSettledRegion(region);
+    onRegionSettle?.(region);
+  }
 
   return (
     <View
@@ -63,11 +71,12 @@ export function DeviceMapView({
       accessibilityLabel={accessibilityLabel}
     >
       <NativeMapView
+        key={instance.key}
         ref={mapRef}
         style={StyleSheet.absoluteFill}
         importantForAccessibility={isStatic ? 'no-hide-descendants' : 'auto'}
-        initialRegion={nativeRegion}
-        region={isStatic ? nativeRegion : undefined}
+        initialRegion={toNativeRegion(instance.region ?? initialRegion, country)}
+        region={isStatic ? toNativeRegion(initialRegion, country) : undefined}
         liteMode={isStatic}
         userInterfaceStyle="light"
         customMapStyle={HIDDEN_POI_STYLE}
@@ -81,21 +90,18 @@ export function DeviceMapView({
         // A region describes only a map that is flat and north-up.
         rotateEnabled={false}
         pitchEnabled={false}
-        onMapReady={() => setIsReady(true)}
+        onMapReady={() => setReadyKey(instance.key)}
         onPress={handleMapPress}
-        onRegionChangeComplete={(region) => onRegionSettle?.(fromNativeRegion(region, country))}
+        onRegionChangeComplete={handleRegionSettle}
       >
-        {markers.map((marker) => (
-          <DeviceMapMarker
-            key={`${marker.id}:${marker.contentKey}:${marker.isSelected}`}
-            marker={marker}
-            country={country}
-            onPress={() => {
-              markerPressTimeRef.current = Date.now();
-              onMarkerPress?.(marker.id);
-            }}
-          />
-        ))}
+        <DeviceMapMarkers
+          markers={markers}
+          country={country}
+          onMarkerPress={(markerId) => {
+            markerPressTimeRef.current = Date.now();
+            onMarkerPress?.(markerId);
+          }}
+        />
       </NativeMapView>
     </View>
   );
