@@ -3,7 +3,7 @@
 import re
 from contextlib import suppress
 
-from sqlalchemy import ColumnElement, Text, cast, false, literal, or_, select
+from sqlalchemy import ColumnElement, cast, false, or_, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,7 +12,7 @@ from dulang.core.pagination import RowPage, fetch_page
 from dulang.products.barcodes import normalize_barcode
 from dulang.products.models import Product
 from dulang.products.schemas import ProductSearchParameters
-from dulang.restaurants.text import get_index_terms, get_query_terms, split_words
+from dulang.restaurants.text import format_prefix_query, get_index_terms, split_words
 
 MAX_SORT_NAME_LENGTH = 100
 BARCODE_PREFIX_PATTERN = re.compile(r"[0-9]{3,13}")
@@ -47,10 +47,9 @@ async def search_products(
 
 
 def _build_name_condition(query: str) -> ColumnElement[bool]:
-    prefixes = [f"{term}:*" for word in split_words(query) for term in get_query_terms(word)]
-    if not prefixes:
+    if not (words := split_words(query)):
         return false()
-    return Product.search_terms.bool_op("@@")(cast(literal(" & ".join(prefixes), Text), TSQUERY))
+    return Product.search_terms.bool_op("@@")(cast(format_prefix_query(words), TSQUERY))
 
 
 def _build_barcode_condition(query: str) -> ColumnElement[bool]:
