@@ -34,6 +34,8 @@ from dulang.restaurants import router as restaurants
 from dulang.restaurants import staff_router as staff_restaurants
 
 PUBLIC_ROUTERS = [
+    # Routes are matched in order, and search is the most frequent request.
+    restaurants.public_router,
     accounts.public_router,
     core.public_router,
     events.public_router,
@@ -44,7 +46,6 @@ PUBLIC_ROUTERS = [
     payments.public_router,
     products.public_router,
     reports.public_router,
-    restaurants.public_router,
 ]
 SIGNED_IN_ROUTERS = [
     accounts.signed_in_router,

@@ -7,6 +7,7 @@ from datetime import datetime
 from typing import Any, ClassVar
 
 from asyncpg import PostgresError
+from pydantic_core import from_json
 from sqlalchemy import DateTime, Dialect, Enum, MetaData, Text, event, exc
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
@@ -61,6 +62,8 @@ def create_database_engine(
             },
             "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
         },
+        # Several times as fast as json.loads on small documents, such as opening hours.
+        json_deserializer=from_json,
         pool_size=POOL_SIZE,
         max_overflow=0,
         # The most recently used connection has the statements prepared and planned.

@@ -4,6 +4,7 @@ import base64
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from functools import cache
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import AfterValidator, AwareDatetime, Field, TypeAdapter
@@ -53,11 +54,15 @@ def encode_cursor(values: Sequence[object]) -> str:
     return base64.urlsafe_b64encode(to_json(values)).decode()
 
 
-def decode_cursor(cursor: str, value_types: Sequence[type]) -> tuple[Any, ...]:
+@cache
+def _build_cursor_adapter(*value_types: type) -> TypeAdapter[tuple[Any, ...]]:
     field_types = tuple(CURSOR_VALUE_TYPES.get(type_, type_) for type_ in value_types)
-    adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(tuple[field_types])  # type: ignore[valid-type]
+    return TypeAdapter(tuple[field_types])  # type: ignore[valid-type]
+
+
+def decode_cursor(cursor: str, value_types: Sequence[type]) -> tuple[Any, ...]:
     try:
-        return adapter.validate_json(base64.urlsafe_b64decode(cursor))
+        return _build_cursor_adapter(*value_types).validate_json(base64.urlsafe_b64decode(cursor))
     except (ValueError, OverflowError) as error:
         raise InvalidInputError(
             code="invalid_cursor",

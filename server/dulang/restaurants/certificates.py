@@ -3,8 +3,8 @@
 from datetime import UTC, date, datetime, time, timedelta
 from enum import StrEnum
 from functools import lru_cache
-from zoneinfo import ZoneInfo
 
+from dulang.restaurants.hours import get_zone
 from dulang.restaurants.models import HalalType
 
 # Later dates, such as 9999-12-31 for "no expiry", would overflow datetime.
@@ -23,7 +23,7 @@ def get_expiry_instant(cert_expiry: date | None, timezone: str) -> datetime | No
     if cert_expiry is None:
         return None
     next_day = min(cert_expiry, LATEST_EXPIRY_DATE) + timedelta(days=1)
-    return datetime.combine(next_day, time.min, ZoneInfo(timezone)).astimezone(UTC)
+    return datetime.combine(next_day, time.min, get_zone(timezone)).astimezone(UTC)
 
 
 def get_halal_status(

@@ -2,11 +2,11 @@
 
 from collections.abc import Mapping
 from typing import Any, TextIO
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dulang.restaurants.hours import get_zone
 from dulang.restaurants.import_rows import COLUMN_NAMES, get_stated_timezone
 from dulang.restaurants.models import Restaurant
 from dulang.restaurants.osm_hours import format_osm_hours
@@ -34,6 +34,6 @@ def _format_row(values: Mapping[str, Any]) -> list[CellValue]:
         "cuisines": "; ".join(values["cuisines"]),
         "hours": hours and format_osm_hours(hours),
         "timezone": get_stated_timezone(values),
-        "verified_at": verified_at and verified_at.astimezone(ZoneInfo(values["timezone"])).date(),
+        "verified_at": verified_at and verified_at.astimezone(get_zone(values["timezone"])).date(),
     }
     return [cells[name] for name in COLUMN_NAMES]

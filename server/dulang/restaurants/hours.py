@@ -40,9 +40,15 @@ class WeeklyHours(TypedDict):
     sun: DailyHours
 
 
+@cache
+def get_zone(timezone: str) -> ZoneInfo:
+    """Keep every zone. ZoneInfo itself keeps eight, and reads the others from disk again."""
+    return ZoneInfo(timezone)
+
+
 def is_open_at(hours: WeeklyHours | None, timezone: str, instant: datetime) -> bool:
     """Return whether the restaurant is open at `instant`. Unknown hours count as closed."""
-    local_time = instant.astimezone(ZoneInfo(timezone))
+    local_time = instant.astimezone(get_zone(timezone))
     minute = local_time.weekday() * MINUTES_PER_DAY + local_time.hour * 60 + local_time.minute
     return any(start <= minute < end for start, end in iterate_open_minutes(hours))
 
@@ -63,7 +69,7 @@ def iterate_open_minutes(hours: WeeklyHours | None) -> Iterator[tuple[int, int]]
 
 
 def get_utc_offset_minutes(timezone: str, instant: datetime) -> int:
-    offset = instant.astimezone(ZoneInfo(timezone)).utcoffset()
+    offset = instant.astimezone(get_zone(timezone)).utcoffset()
     assert offset is not None
     return int(offset.total_seconds()) // 60
 

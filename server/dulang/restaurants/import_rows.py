@@ -20,7 +20,7 @@ from dulang.restaurants.fields import (
     check_opening_intervals,
 )
 from dulang.restaurants.geography import GEOGRAPHIES
-from dulang.restaurants.hours import WeeklyHours
+from dulang.restaurants.hours import WeeklyHours, get_zone
 from dulang.restaurants.models import HalalType
 from dulang.restaurants.osm_hours import parse_osm_hours
 from dulang.tabular.cells import parse_date, parse_decimal, parse_yes_no, quote_value
@@ -151,7 +151,7 @@ def merge_row(
     valid_values["verified_at"] = _merge_verified_at(
         cell_values.get("verified_at"),
         stored_values.get("verified_at"),
-        ZoneInfo(valid_values["timezone"]),
+        get_zone(valid_values["timezone"]),
         now,
     )
     return valid_values, warnings

@@ -3,7 +3,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import CheckConstraint, Computed, Index, Text, text
+from sqlalchemy import CheckConstraint, Computed, Index, Text, column, func, text
 from sqlalchemy.dialects.postgresql import ARRAY, INT4MULTIRANGE, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 from sqlalchemy.types import UserDefinedType
@@ -39,11 +39,15 @@ class Restaurant(Base):
     __table_args__ = (
         CheckConstraint("halal_type <> 'certified' OR certifier IS NOT NULL", name="has_certifier"),
         Index(None, "country", "search_terms", postgresql_using="gin"),
+        # Each branch has a signature of its terms, so a scan by distance skips those without a
+        # match. strip() changes no value; it keeps the planner from choosing the GIN index.
         Index(
-            None,
+            "ix_restaurants_position_terms",
             "country",
             "position",
+            func.strip(column("search_terms")).label("terms"),
             postgresql_using="gist",
+            postgresql_ops={"terms": "tsvector_ops(siglen=256)"},
             postgresql_where=text("NOT is_archived"),
         ),
         Index(None, "lat", "lng", "country", "is_archived"),

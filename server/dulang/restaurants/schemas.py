@@ -63,7 +63,7 @@ class RestaurantResponse(ResponseModel):
             "photo_url": get_public_photo_url(columns["photo_id"]),
             "utc_offset_minutes": get_utc_offset_minutes(columns["timezone"], now),
         }
-        return cls.model_validate(columns | computed_values)
+        return cls.model_validate(columns | computed_values, by_alias=False, by_name=True)
 
 
 RESPONSE_COLUMNS = [

@@ -103,6 +103,28 @@ async def test_frequent_word_is_found_beyond_many_nearer_restaurants(client, ses
     assert names == ["Nasi Near", "Nasi Far"]
 
 
+async def test_filtered_pages_continue_beyond_many_nearer_restaurants(client, session):
+    rows = [
+        {"id": uuid.uuid4(), "lat": 1.4 + index / 1e4, **build_certificate()}
+        for index in range(MAX_COUNT + 1)
+    ]
+    nearer_rows = ({"lat": 1.3 + index / 1e6} for index in range(MAX_NEAREST_SCAN_COUNT))
+    await create_restaurants(session, *rows, *nearer_rows)
+
+    ids = await fetch_all_ids(client, halalType="certified", lat=1.3, lng=103.859)
+
+    assert ids == [row["id"] for row in rows]
+
+
+async def test_radius_limits_the_count_of_a_frequent_word(client, session):
+    rows = await create_directory(session, FREQUENT_COUNT)
+    parameters = {"q": "nasi", "country": "SG", "lat": 1.3, "lng": 103.859, "radius": 1}
+
+    body = (await client.get("/restaurants", params=parameters)).json()
+
+    assert body["totalCount"] == sum(row["lat"] == 1.3 for row in rows)
+
+
 async def test_filter_applies_to_a_frequent_word(client, session):
     rows = await create_directory(session, FREQUENT_COUNT)
 

@@ -31,16 +31,10 @@ from sqlalchemy.types import TypeEngine
 from dulang.core.countries import Country
 from dulang.restaurants.hours import MINUTES_PER_DAY, MINUTES_PER_WEEK
 from dulang.restaurants.models import HalalType, Restaurant
-from dulang.restaurants.search.geometry import (
-    convert_km_to_chord,
-    get_circle_bounds,
-    get_unit_vector,
-)
+from dulang.restaurants.search.geometry import convert_km_to_chord, get_unit_vector
 from dulang.restaurants.search.query import TextQuery
-from dulang.restaurants.search.schemas import Bounds, FilterParameters
-from dulang.restaurants.text import (
-    get_cuisine_term,
-)
+from dulang.restaurants.search.schemas import FilterParameters
+from dulang.restaurants.text import get_cuisine_term
 
 Condition = ColumnElement[bool]
 Conditions = tuple[Condition, ...]
@@ -77,6 +71,7 @@ SOUTH, WEST, NORTH, EAST = (
     bind_parameter(name, Double()) for name in ("south", "west", "north", "east")
 )
 _origin = select(func.cube(bindparam("origin", type_=ARRAY(Double)))).scalar_subquery()
+_max_chord = bind_parameter("max_chord", Double())
 DISTANCE = Restaurant.position.op("<->", return_type=Double)(_origin)
 
 _local_seconds = func.date_part(literal_column("'epoch'"), func.timezone(Restaurant.timezone, NOW))
@@ -90,12 +85,19 @@ IS_CERTIFIED = Restaurant.certified_until > NOW
 IS_MUSLIM_FRIENDLY = Restaurant.halal_type == HalalType.MUSLIM_FRIENDLY
 IS_OPEN = Restaurant.open_minutes.bool_op("@>")(_minute_of_week)
 ACCEPTS_PRE_ORDERS = Restaurant.accepts_pre_orders.expression
-IS_IN_RADIUS = bind_parameter("max_chord", Double()) >= DISTANCE
+IS_IN_RADIUS = _max_chord >= DISTANCE
 IS_IN_LAT_RANGE = Restaurant.lat.between(SOUTH, NORTH)
 IS_IN_LNG_RANGE = Restaurant.lng.between(WEST, EAST)
 IS_IN_WRAPPED_LNG_RANGE = or_(Restaurant.lng >= WEST, Restaurant.lng <= EAST)
 
+# These follow from HAS_TERMS and IS_IN_RADIUS, in the form that the position index can check.
+HAS_WHOLE_TERMS = match_terms(func.strip(Restaurant.search_terms), "whole_terms")
+IS_IN_RADIUS_CUBE = Restaurant.position.bool_op("<@")(
+    select(func.cube_enlarge(_origin, _max_chord, literal_column("3"))).scalar_subquery()
+)
+
 BASE_CONDITIONS: Conditions = (IS_LISTED, IS_IN_COUNTRY)
+POSITION_CONDITIONS = {*BASE_CONDITIONS, HAS_WHOLE_TERMS, IS_IN_RADIUS_CUBE}
 
 
 @dataclass(frozen=True)
@@ -112,18 +114,32 @@ def build_filter(
     parameters: FilterParameters, *, query: TextQuery, country: Country, now: datetime
 ) -> SearchFilter:
     conditions = list(BASE_CONDITIONS)
-    index_conditions = BASE_CONDITIONS
     values: dict[str, Any] = {"country": country, "now": now}
+    operands = _format_operands(parameters, query)
+    whole_operands = [operand for operand in operands if not operand.endswith(":*")]
 
-    if bounds := _get_bounds(parameters):
-        is_wrapped = bounds.west > bounds.east
-        conditions += [IS_IN_LAT_RANGE, IS_IN_WRAPPED_LNG_RANGE if is_wrapped else IS_IN_LNG_RANGE]
-        index_conditions = tuple(conditions)
-        values |= bounds.model_dump()
-    if parameters.q or parameters.cuisine:
+    if location := parameters.location:
+        values["origin"] = get_unit_vector(location)
+        if whole_operands:
+            conditions.append(HAS_WHOLE_TERMS)
+            values["whole_terms"] = "&".join(whole_operands)
+    if parameters.radius:
+        conditions.append(IS_IN_RADIUS_CUBE)
+        values["max_chord"] = convert_km_to_chord(parameters.radius)
+    index_conditions = tuple(conditions)
+    is_index_selective = location is not None and whole_operands == operands
+
+    if viewport := parameters.viewport:
+        is_wrapped = viewport.west > viewport.east
+        ranges = (IS_IN_LAT_RANGE, IS_IN_WRAPPED_LNG_RANGE if is_wrapped else IS_IN_LNG_RANGE)
+        conditions += ranges
+        values |= viewport.model_dump()
+        index_conditions = BASE_CONDITIONS + ranges
+        is_index_selective = viewport.north - viewport.south <= MAX_SMALL_AREA_DEGREES
+    if operands:
         conditions.append(HAS_TERMS)
-        values["search_terms"] = _format_search_terms(parameters, query)
-        if query.is_rare or not bounds or bounds.north - bounds.south > MAX_SMALL_AREA_DEGREES:
+        values["search_terms"] = "&".join(operands)
+        if query.is_rare or not is_index_selective:
             index_conditions = (IS_IN_COUNTRY, HAS_TERMS)
     if parameters.accepts_pre_orders:
         conditions.append(ACCEPTS_PRE_ORDERS)
@@ -131,11 +147,8 @@ def build_filter(
     if parameters.halal_type:
         is_certified = parameters.halal_type is HalalType.CERTIFIED
         conditions.append(IS_CERTIFIED if is_certified else IS_MUSLIM_FRIENDLY)
-    if location := parameters.location:
-        values["origin"] = get_unit_vector(location)
     if parameters.radius:
         conditions.append(IS_IN_RADIUS)
-        values["max_chord"] = convert_km_to_chord(parameters.radius)
     if parameters.open_now:
         conditions.append(IS_OPEN)
     return SearchFilter(tuple(conditions), index_conditions, values)
@@ -147,16 +160,6 @@ def combine_for_lookup(conditions: Conditions, index_conditions: Conditions) -> 
     return and_(*index_conditions, combine_as_row_filter(row_conditions))
 
 
-def _get_bounds(parameters: FilterParameters) -> Bounds | None:
-    if parameters.south is None and parameters.radius and (location := parameters.location):
-        return get_circle_bounds(location, parameters.radius)
-    return parameters.viewport
-
-
-def _format_search_terms(parameters: FilterParameters, query: TextQuery) -> str:
-    operands = []
-    if parameters.q:
-        operands.append(query.format_tsquery() or UNMATCHABLE_TERM)
-    if parameters.cuisine:
-        operands.append(get_cuisine_term(parameters.cuisine))
-    return "&".join(operands)
+def _format_operands(parameters: FilterParameters, query: TextQuery) -> list[str]:
+    operands = (query.format_operands() or [UNMATCHABLE_TERM]) if parameters.q else []
+    return [*operands, get_cuisine_term(parameters.cuisine)] if parameters.cuisine else operands

@@ -4,7 +4,8 @@ import uuid
 from datetime import datetime
 from typing import Annotated
 
-from sqlalchemy import Index, Text, text
+from sqlalchemy import BigInteger, Identity, Index, Text, text
+from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dulang.core.database import Base
@@ -67,3 +68,25 @@ class CuisineCount(Base):
     country: Mapped[TextKey]
     cuisine: Mapped[TextKey]
     restaurant_count: Mapped[int]
+
+
+class PendingChange(Base):
+    """A restaurant that the open transaction adds to, or removes from, the three count tables.
+
+    A deferred trigger applies and deletes these rows, so counts are locked only during the commit.
+    """
+
+    __tablename__ = "pending_changes"
+    __table_args__ = ({"prefixes": ["UNLOGGED"]},)
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    # 1 or -1.
+    delta: Mapped[int]
+    country: Mapped[str]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    cuisines: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    name_terms: Mapped[str] = mapped_column(TSVECTOR)
+    search_terms: Mapped[str] = mapped_column(TSVECTOR)
+    # Marks one row of each statement, which queues the trigger.
+    is_first: Mapped[bool]

@@ -26,7 +26,7 @@ from dulang.restaurants.text import format_prefix_query, get_all_query_terms, sp
 
 MIN_LENGTH_FOR_ONE_TYPO = 4
 MIN_LENGTH_FOR_TWO_TYPOS = 7
-MAX_COMPLETION_COUNT = 8
+MAX_COMPLETION_COUNT = 50
 MAX_RARE_MATCH_COUNT = 1000
 LAST_CHARACTER = "\U0010ffff"
 
@@ -56,14 +56,17 @@ class TextQuery:
         """Whether the matches are so few that reading all of them is the fastest plan."""
         return any(item.max_match_count <= MAX_RARE_MATCH_COUNT for item in self.frequencies)
 
-    def format_tsquery(self) -> str:
-        """Spell out completions where possible: GIN skips through whole terms, but not prefixes."""
-        return "&".join(
+    def format_operands(self) -> list[str]:
+        """Return a tsquery for each term, with its completions spelled out where possible.
+
+        GIN and GiST skip through whole terms, but not through prefixes.
+        """
+        return [
             f"({'|'.join(item.completions)})"
             if item.completions
             else format_prefix_query([item.term])
             for item in self.frequencies
-        )
+        ]
 
 
 def _has_prefix(prefix: ColumnElement[Any]) -> ColumnElement[bool]:

@@ -12,7 +12,13 @@ from dulang.core.pagination import decode_cursor, encode_cursor
 from dulang.restaurants.models import HalalType
 from dulang.restaurants.schemas import RestaurantResponse
 from dulang.restaurants.search import statements
-from dulang.restaurants.search.filters import BASE_CONDITIONS, HAS_TERMS, SearchFilter, build_filter
+from dulang.restaurants.search.filters import (
+    BASE_CONDITIONS,
+    HAS_TERMS,
+    HAS_WHOLE_TERMS,
+    SearchFilter,
+    build_filter,
+)
 from dulang.restaurants.search.geometry import convert_chord_to_km
 from dulang.restaurants.search.query import LAST_CHARACTER, TextQuery, parse_query
 from dulang.restaurants.search.schemas import RestaurantPage, RestaurantSearchParameters
@@ -24,7 +30,7 @@ from dulang.restaurants.text import (
 )
 
 MAX_COUNT = 200
-# Beyond this many of the nearest restaurants, the matches are probably in another area.
+# Beyond this many of the nearest candidates, the matches are probably in another area.
 MAX_NEAREST_SCAN_COUNT = 2000
 
 ResultRow = Row[*tuple[Any, ...]]
@@ -38,14 +44,18 @@ class SortKey(NamedTuple):
 
 
 FIRST_KEY = SortKey(-1)
+# A cursor is a SortKey, and whether its page found more than MAX_COUNT matches.
+CURSOR_TYPES = (float, str, uuid.UUID, bool)
+TEXT_ONLY_CONDITIONS = {*BASE_CONDITIONS, HAS_TERMS, HAS_WHOLE_TERMS}
 
 
 async def search_restaurants(
     connection: AsyncConnection, *, parameters: RestaurantSearchParameters, now: datetime
 ) -> RestaurantPage:
-    last_key = FIRST_KEY
+    last_key, was_capped = FIRST_KEY, False
     if parameters.cursor:
-        last_key = SortKey(*decode_cursor(parameters.cursor, (float, str, uuid.UUID)))
+        *key_values, was_capped = decode_cursor(parameters.cursor, CURSOR_TYPES)
+        last_key = SortKey(*key_values)
     query = await parse_query(connection, text=parameters.q, countries=parameters.countries)
 
     rows: list[ResultRow] = []
@@ -53,18 +63,21 @@ async def search_restaurants(
     for country in parameters.countries:
         search_filter = build_filter(parameters, query=query, country=country, now=now)
         search = _CountrySearch(connection, parameters, query, search_filter, last_key)
-        country_rows, match_count = await search.fetch_rows()
+        country_rows, match_count = await search.fetch_rows(was_capped=was_capped)
         rows += country_rows
         total_count += match_count
 
     rows.sort(key=_get_sort_key)
     page_rows = rows[: parameters.limit]
-    has_next_page = len(rows) > parameters.limit
+    is_capped = total_count > MAX_COUNT
+    next_cursor = None
+    if len(rows) > parameters.limit:
+        next_cursor = encode_cursor((*_get_sort_key(page_rows[-1]), is_capped))
     return RestaurantPage(
         items=[_build_item(row, parameters, now) for row in page_rows],
-        next_cursor=encode_cursor(_get_sort_key(page_rows[-1])) if has_next_page else None,
+        next_cursor=next_cursor,
         total_count=min(total_count, MAX_COUNT),
-        is_total_count_capped=total_count > MAX_COUNT,
+        is_total_count_capped=is_capped,
         corrected_query=" ".join(query.words) if query.is_corrected else None,
     )
 
@@ -93,24 +106,23 @@ class _CountrySearch:
         if parameters.lat is not None:
             self._ordering = Ordering.DISTANCE
 
-    async def fetch_rows(self) -> tuple[list[ResultRow], int]:
+    async def fetch_rows(self, *, was_capped: bool) -> tuple[list[ResultRow], int]:
         """Return the rows after the cursor, and a match count that is exact up to MAX_COUNT."""
         if self._query.is_rare:
             return await self._sort_matches()
-        if not self._is_count_above_maximum():
+        if self._parameters.country is None or not (was_capped or self._is_one_frequent_term()):
             rows, match_count = await self._sort_matches(MAX_COUNT)
-            if match_count <= MAX_COUNT:
+            if match_count <= MAX_COUNT or len(rows) == self._limit:
                 return rows, match_count
         if self._ordering is Ordering.DISTANCE:
             return await self._scan_nearest(), MAX_COUNT + 1
         return await self._scan_ranks(), MAX_COUNT + 1
 
-    def _is_count_above_maximum(self) -> bool:
-        """Whether the stored frequency shows it: the search is one term in one country."""
+    def _is_one_frequent_term(self) -> bool:
+        """Whether the stored frequency alone shows that the count exceeds MAX_COUNT."""
         return (
-            self._parameters.country is not None
-            and not self._parameters.cuisine
-            and set(self._conditions) == {*BASE_CONDITIONS, HAS_TERMS}
+            not self._parameters.cuisine
+            and TEXT_ONLY_CONDITIONS.issuperset(self._conditions)
             and len(self._query.frequencies) == 1
             and self._query.frequencies[0].min_match_count > MAX_COUNT
         )

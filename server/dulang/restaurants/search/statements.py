@@ -24,6 +24,7 @@ from dulang.restaurants.models import Restaurant
 from dulang.restaurants.schemas import RESPONSE_COLUMNS
 from dulang.restaurants.search import filters
 from dulang.restaurants.search.filters import (
+    Condition,
     Conditions,
     bind_parameter,
     combine_as_row_filter,
@@ -89,21 +90,28 @@ def build_sorting_statement(
     limit: int,
     max_match_count: int | None,
 ) -> Select[Any]:
-    """Count the matches and sort them, but stop counting and sort none above `max_match_count`.
+    """Count the matches and sort them, but stop counting above `max_match_count`.
 
-    With no restaurant to return, the result is one row that has only `match_count`.
+    It then sorts none, unless they came from the position index and so are the nearest. With no
+    restaurant to return, the result is one row that has only `match_count`.
     """
     lookup = select(SCORES[ordering].label("score"), Restaurant.sort_name, Restaurant.id).where(
         filters.combine_for_lookup(conditions, index_conditions)
     )
+    has_sorted_index = filters.POSITION_CONDITIONS.issuperset(index_conditions)
+    is_nearest_first = has_sorted_index and ordering is Ordering.DISTANCE
     if max_match_count:
-        lookup = lookup.limit(_inline(max_match_count + 1))
-        if index_conditions is filters.BASE_CONDITIONS:
+        if is_nearest_first:
+            lookup = lookup.order_by(filters.DISTANCE)
+        elif has_sorted_index:
             # Selects the name index. A table scan is slow for a country with few restaurants.
             lookup = lookup.order_by(Restaurant.sort_name)
+        lookup = lookup.fetch(_inline(max_match_count + 1), with_ties=is_nearest_first)
     matches = lookup.cte("matches")
     total = select(func.count().label("match_count")).select_from(matches).subquery()
-    is_complete = total.c.match_count <= _inline(max_match_count) if max_match_count else true()
+    is_complete: Condition = true()
+    if max_match_count and not is_nearest_first:
+        is_complete = total.c.match_count <= _inline(max_match_count)
     page = (
         select(matches)
         .where(is_complete, tuple_(*matches.c) > LAST_KEY)
@@ -129,7 +137,7 @@ def build_nearest_statement(conditions: Conditions, limit: int, max_scan_count: 
     scan = (
         _select_results(filters.DISTANCE)
         .add_columns(is_match.label("is_match"))
-        .where(*filters.BASE_CONDITIONS)
+        .where(*(item for item in conditions if item in filters.POSITION_CONDITIONS))
         .order_by(filters.DISTANCE)
         .fetch(_inline(max_scan_count), with_ties=True)
         .subquery()
