@@ -5,6 +5,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from dulang.core.body_limit import BodyLimitMiddleware
+from dulang.core.cache_control import NoStoreMiddleware
 from dulang.core.clock import Clock
 from dulang.core.context import AppContext
 from dulang.core.database import create_database_engine
@@ -38,6 +39,7 @@ def create_app(
         payment_provider=payment_provider,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     add_error_handlers(app)
     configure_logging()
