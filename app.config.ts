@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 import baseConfig from './expo.base.json';
 
@@ -18,6 +19,15 @@ function readApiUrl(): string {
   return apiUrl;
 }
 
+/** The app is in English, but Android would mirror it on a phone that is set to Arabic or Urdu. */
+function withLeftToRightLayout(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return manifestConfig;
+  });
+}
+
 /** The release configuration. `npm run dev` uses dev/app.config.js. */
 export default function createConfig(): ExpoConfig {
   const apiUrl = readApiUrl();
@@ -27,7 +37,7 @@ export default function createConfig(): ExpoConfig {
     process.env.ANDROID_GOOGLE_MAPS_API_KEY
   );
 
-  return {
+  return withLeftToRightLayout({
     ...(baseConfig as ExpoConfig),
     platforms: ['ios', 'android'],
     icon: './assets/icon.png',
@@ -47,6 +57,7 @@ export default function createConfig(): ExpoConfig {
       allowBackup: false,
       // The storage permissions stay: the photo picker needs them on Android 9 and older.
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.RECORD_AUDIO',
         'android.permission.SYSTEM_ALERT_WINDOW',
       ],
@@ -84,10 +95,11 @@ export default function createConfig(): ExpoConfig {
           locationWhenInUsePermission: 'Dulang uses your location to show the nearest restaurants.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // Never shown. The App Store rejects a build without it, as the library links CoreMotion.
+          motionUsagePermission: 'Dulang does not read your motion or fitness activity.',
         },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey }],
     ],
-  };
+  });
 }
