@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui';
@@ -8,7 +8,8 @@ import { useCountryStore } from '@/stores/countryStore';
 import { useIsHydrated } from '@/stores/persistence';
 import { COLORS, SPACING, TEXT_STYLES } from '@/theme';
 
-const TAB_BAR_HEIGHT = 60;
+const LABEL_LINE_HEIGHT = 16;
+const HEIGHT_WITHOUT_LABEL = 44;
 
 function createTabOptions(
   title: string,
@@ -29,6 +30,9 @@ function createTabOptions(
 
 export default function TabsLayout(): ReactElement | null {
   const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  // iOS keeps tab labels at one size, and enlarges them on a long press.
+  const labelHeight = LABEL_LINE_HEIGHT * (Platform.OS === 'ios' ? 1 : fontScale);
   // Otherwise the default country would show, and be searched, before the saved one is read.
   if (!useIsHydrated(useCountryStore)) return null;
 
@@ -40,7 +44,7 @@ export default function TabsLayout(): ReactElement | null {
         tabBarInactiveTintColor: COLORS.textSecondary,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
-        tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + bottom }],
+        tabBarStyle: [styles.tabBar, { height: HEIGHT_WITHOUT_LABEL + labelHeight + bottom }],
       }}
     >
       <Tabs.Screen name="index" options={createTabOptions('Home', 'home', 'home-outline')} />
@@ -61,5 +65,5 @@ const styles = StyleSheet.create({
     elevation: 0,
   },
   // Any other weight makes Android replace or embolden the custom font.
-  label: { ...TEXT_STYLES.badge, lineHeight: 16, fontWeight: 'normal' },
+  label: { ...TEXT_STYLES.badge, lineHeight: LABEL_LINE_HEIGHT, fontWeight: 'normal' },
 });

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { focusManager } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
@@ -7,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastHost } from '@/components/ui';
+import { SheetProvider } from '@/components/ui/SheetLayers';
 import { clearUserQueries, queryClient } from '@/services/api/queryClient';
 import { createQueryPersistOptions } from '@/services/api/queryPersistence';
 import { selectSessionOwner, useSessionStore } from '@/stores/sessionStore';
@@ -40,7 +40,7 @@ export function AppProviders({ children }: AppProvidersProps): ReactElement {
           onSuccess={clearQueriesOfEndedSession}
         >
           {/* Innermost, because a sheet's content renders here and needs the contexts above. */}
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <SheetProvider>{children}</SheetProvider>
           <ToastHost />
         </PersistQueryClientProvider>
       </KeyboardProvider>

@@ -3,8 +3,9 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { BackHandler, Keyboard } from 'react-native';
 import { createStore } from 'zustand';
 
-import { SheetBackdrop, SheetContainer, StaticSheetBackdrop } from './SheetChrome';
+import { SheetBackdrop, StaticSheetBackdrop } from './SheetBackdrop';
 import { SheetContent, type SheetContentProps } from './SheetContent';
+import { SheetContainer } from './SheetLayers';
 import { useIsScreenFocused } from './useIsScreenFocused';
 
 interface SheetProps extends SheetContentProps {

@@ -9,6 +9,7 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: ForegroundTone;
   align?: 'left' | 'center' | 'right';
+  'aria-live'?: 'polite';
 }
 
 const HEADING_VARIANTS: readonly TextVariant[] = ['title', 'heading', 'nameLarge'];
@@ -26,6 +27,8 @@ export function Text({ variant, tone, align, style, ...textProps }: TextProps): 
       <NativeText
         role={isHeading ? 'heading' : undefined}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // Unlike View, the native Text ignores `aria-live`.
+        accessibilityLiveRegion={textProps['aria-live']}
         {...textProps}
         style={[
           (variant || !isNested) && TEXT_STYLES[variant ?? 'body'],

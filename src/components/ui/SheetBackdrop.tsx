@@ -1,20 +1,11 @@
 import { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { COLORS } from '@/theme';
 
 type SheetBackdropProps = BottomSheetBackdropProps &
   Pick<ComponentProps<typeof BottomSheetBackdrop>, 'pressBehavior'>;
-
-/** Confines VoiceOver to the sheet. */
-export function SheetContainer({ children }: PropsWithChildren): ReactElement {
-  return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
-      {children}
-    </View>
-  );
-}
 
 /** Dims the screen and closes the sheet when pressed. */
 export function SheetBackdrop({ style, ...backdropProps }: SheetBackdropProps): ReactElement {
@@ -38,6 +29,5 @@ export function StaticSheetBackdrop(backdropProps: BottomSheetBackdropProps): Re
 }
 
 const styles = StyleSheet.create({
-  container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: COLORS.overlay },
 });
