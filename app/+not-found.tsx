@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Screen, StateView } from '@/components/ui';
 
-export default function NotFoundScreen(): ReactElement {
+export default function NotFoundRoute(): ReactElement {
   return (
     <Screen title="Not found">
       <StateView

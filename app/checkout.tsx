@@ -23,7 +23,7 @@ function CartCheckout({ cart, onPaid }: CartCheckoutProps): ReactElement {
   );
 }
 
-export default function CheckoutScreen(): ReactElement {
+export default function CheckoutRoute(): ReactElement {
   const cart = useCartStore((state) => state.cart);
   const isHydrated = useIsHydrated(useCartStore);
   // Keeps "Your cart is empty" from flashing while the screen leaves.

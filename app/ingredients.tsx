@@ -12,7 +12,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { ingredientCheckSchema } from '@/schemas/ingredientCheck';
 import { PRODUCT_DISCLAIMER } from '@/utils/productText';
 
-export default function IngredientsScreen(): ReactElement {
+export default function IngredientsRoute(): ReactElement {
   const isOnline = useIsOnline();
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(ingredientCheckSchema),

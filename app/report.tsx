@@ -6,7 +6,7 @@ import { Screen, StateView } from '@/components/ui';
 
 const TITLE = 'Report an error';
 
-export default function ReportScreen(): ReactElement {
+export default function ReportRoute(): ReactElement {
   const { restaurantId, barcode, name } = useLocalSearchParams<{
     restaurantId?: string;
     barcode?: string;

@@ -14,7 +14,7 @@ import { useIsHydrated } from '@/stores/persistence';
 import { useSavedRestaurantsStore } from '@/stores/savedRestaurantsStore';
 import { SCREEN_GUTTER, SPACING } from '@/theme';
 
-export default function SavedScreen(): ReactElement {
+export default function SavedRoute(): ReactElement {
   const queryClient = useQueryClient();
   const saved = useSavedRestaurantsStore((state) => state.saved);
   const isHydrated = useIsHydrated(useSavedRestaurantsStore);

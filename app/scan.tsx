@@ -11,7 +11,7 @@ import { useScanner } from '@/hooks/useScanner';
 
 const TITLE = 'Scan a barcode';
 
-export default function ScanScreen(): ReactElement {
+export default function ScanRoute(): ReactElement {
   const permission = useDevicePermission('camera');
   const scanner = useScanner();
   const [isEntryOpen, setIsEntryOpen] = useState(false);

@@ -18,7 +18,7 @@ import { SCREEN_GUTTER, SPACING } from '@/theme';
 
 const TITLE = 'Scan history';
 
-export default function ScanHistoryScreen(): ReactElement {
+export default function ScanHistoryRoute(): ReactElement {
   const isHydrated = useIsHydrated(useScanHistoryStore);
   const { scans, clearScans } = useScanHistoryStore();
   const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);

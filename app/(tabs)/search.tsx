@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui';
 import { useRestaurantSearch } from '@/hooks/useRestaurantSearch';
 import { useSearchStore } from '@/stores/searchStore';
 
-export default function SearchScreen(): ReactElement {
+export default function SearchRoute(): ReactElement {
   const search = useRestaurantSearch();
   const view = useSearchStore((state) => state.view);
 

@@ -16,7 +16,7 @@ function OrderStatus({ id }: { id: string }): ReactElement {
   );
 }
 
-export default function OrderStatusScreen(): ReactElement {
+export default function OrderStatusRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <SignInGate title="Order" message="Sign in to see this order and its pickup code.">

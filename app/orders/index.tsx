@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { SignInGate } from '@/components/app/SignInGate';
 import { OrderList } from '@/components/orders/OrderList';
 
-export default function OrdersScreen(): ReactElement {
+export default function OrdersRoute(): ReactElement {
   return (
     <SignInGate title="Orders" message="Sign in to see your orders and pickup codes.">
       <OrderList />

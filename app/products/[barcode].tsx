@@ -16,7 +16,7 @@ function openScanner(): void {
   router.dismissTo('/scan');
 }
 
-export default function ProductScreen(): ReactElement {
+export default function ProductRoute(): ReactElement {
   const barcode = normalizeBarcode(useLocalSearchParams<{ barcode: string }>().barcode);
   if (barcode !== null) return <ProductLoader barcode={barcode} />;
 

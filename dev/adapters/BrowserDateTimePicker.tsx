@@ -13,7 +13,6 @@ export function BrowserDateTimePicker(props: DateTimePickerProps): ReactElement 
         <input
           type={props.mode}
           aria-label={`Selected ${props.mode}`}
-          min={props.minimumDate}
           defaultValue={draft}
           onChange={({ target }) => onDraftChange(target.value)}
           style={INPUT_STYLE}

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-export interface Mail {
+interface Mail {
   recipient: string;
   subject: string;
   text: string;

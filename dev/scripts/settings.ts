@@ -6,7 +6,7 @@ export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 /** Relative to SERVER_DIRECTORY. */
 export const PYTHON_PATH = '.venv/bin/python';
 
-export interface DevSettings {
+interface DevSettings {
   API_PORT: string;
   EXPO_PORT: string;
   SMTP_PORT: string;

@@ -7,7 +7,7 @@ import { getPaymentStatus, usePayment, usePurchase, type Payment } from '@/hooks
 import { hasErrorStatus } from '@/services/api/errors';
 import { createOrder } from '@/services/orders';
 import { useCartStore } from '@/stores/cartStore';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsSignedIn } from '@/stores/sessionStore';
 import { buildOrderRequest, isSameRequest, type Cart } from '@/utils/cart';
 
 interface CheckoutOptions {
@@ -30,7 +30,7 @@ interface Checkout {
 /** Turns the cart into one order, however often the user retries, and pays for it. */
 export function useCheckout({ cart, onPaid, onRefused }: CheckoutOptions): Checkout {
   const queryClient = useQueryClient();
-  const isSignedIn = useCurrentUser() !== null;
+  const isSignedIn = useIsSignedIn();
   const submission = useCartStore((state) => state.submission);
   const [refusal, setRefusal] = useState<{ cart: Cart; error: unknown }>();
 

@@ -27,8 +27,7 @@ export function useMatchRegion(search: RestaurantSearch): MapRegion | undefined 
 
   if ((isLoading && !deviceResults) || (needsBounds && boundsQuery.isPending)) return undefined;
   if (restaurants.length === 0) {
-    const { latitude, longitude } = COUNTRIES[parameters.country].center;
-    return createRegion({ lat: latitude, lng: longitude }, COUNTRY_SPAN_DEGREES);
+    return createRegion(COUNTRIES[parameters.country].center, COUNTRY_SPAN_DEGREES);
   }
   const coordinates = position && nearby.length > 0 ? [position, ...nearby] : restaurants;
   const bounds = (needsBounds && boundsQuery.data?.bounds) || getBounds(coordinates);

@@ -21,7 +21,7 @@ import {
   type Order,
   type OrderGroup,
 } from '@/services/orders';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsSignedIn } from '@/stores/sessionStore';
 import { canOrderChange } from '@/utils/orderStatus';
 
 export const ORDERS_QUERY_KEY = ['orders'] as const;
@@ -76,7 +76,7 @@ function hasChangeableOrder(data: InfiniteData<Page<Order>> | undefined): boolea
 
 /** The user's active or past orders, newest first. A guest has none. */
 export function useOrderPages(group: OrderGroup): CursorQueryResult<Page<Order>> {
-  const isSignedIn = useCurrentUser() !== null;
+  const isSignedIn = useIsSignedIn();
   const isFocused = useIsFocused();
   const query = useCursorQuery({
     queryKey: [...LIST_QUERY_KEY, group],

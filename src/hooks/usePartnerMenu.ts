@@ -23,7 +23,7 @@ import {
 } from '@/services/partnerMenu';
 import { applyAvailability } from '@/utils/menuEditing';
 
-const MENU_KEY = ['partner', 'menu'];
+const MENU_QUERY_KEY = ['partner', 'menu'];
 
 type MenuMutation<Variables> = UseMutationResult<void, Error, Variables>;
 
@@ -40,7 +40,7 @@ interface QuickMenuEdits {
 }
 
 export function usePartnerMenu(): UseQueryResult<PartnerMenuCategory[]> {
-  return useQuery({ queryKey: MENU_KEY, queryFn: ({ signal }) => fetchPartnerMenu(signal) });
+  return useQuery({ queryKey: MENU_QUERY_KEY, queryFn: ({ signal }) => fetchPartnerMenu(signal) });
 }
 
 /** Stays pending until the menu has been refetched, so that the list already shows the change. */
@@ -48,7 +48,8 @@ function useMenuMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<void>
 ): MenuMutation<Variables> {
   const queryClient = useQueryClient();
-  const refetchMenu = (): Promise<void> => queryClient.invalidateQueries({ queryKey: MENU_KEY });
+  const refetchMenu = (): Promise<void> =>
+    queryClient.invalidateQueries({ queryKey: MENU_QUERY_KEY });
   return useMutation({ mutationFn, onSuccess: refetchMenu, onError: () => void refetchMenu() });
 }
 
@@ -84,18 +85,18 @@ export function useQuickMenuEdits(): QuickMenuEdits {
   // The mutation's own `error` covers only the latest of several queued edits.
   const [error, setError] = useState<Error | null>(null);
   const confirmedMenuRef = useRef<PartnerMenuCategory[]>([]);
-  const isOnlyEdit = (): boolean => queryClient.isMutating({ mutationKey: MENU_KEY }) === 1;
+  const isOnlyEdit = (): boolean => queryClient.isMutating({ mutationKey: MENU_QUERY_KEY }) === 1;
 
   const { mutate } = useMutation({
-    mutationKey: MENU_KEY,
+    mutationKey: MENU_QUERY_KEY,
     scope: { id: 'partner-menu' },
     mutationFn: ({ send }: OptimisticEdit) => send(),
     onMutate: async ({ apply }) => {
-      const menu = queryClient.getQueryData<PartnerMenuCategory[]>(MENU_KEY) ?? [];
+      const menu = queryClient.getQueryData<PartnerMenuCategory[]>(MENU_QUERY_KEY) ?? [];
       if (isOnlyEdit()) confirmedMenuRef.current = menu;
       setError(null);
-      await queryClient.cancelQueries({ queryKey: MENU_KEY });
-      queryClient.setQueryData(MENU_KEY, apply(menu));
+      await queryClient.cancelQueries({ queryKey: MENU_QUERY_KEY });
+      queryClient.setQueryData(MENU_QUERY_KEY, apply(menu));
     },
     onSuccess: (_result, { apply }) => {
       confirmedMenuRef.current = apply(confirmedMenuRef.current);
@@ -104,8 +105,8 @@ export function useQuickMenuEdits(): QuickMenuEdits {
     onSettled: () => {
       if (!isOnlyEdit()) return;
       // Offline, the refetch cannot undo a failed edit.
-      queryClient.setQueryData(MENU_KEY, confirmedMenuRef.current);
-      void queryClient.invalidateQueries({ queryKey: MENU_KEY });
+      queryClient.setQueryData(MENU_QUERY_KEY, confirmedMenuRef.current);
+      void queryClient.invalidateQueries({ queryKey: MENU_QUERY_KEY });
     },
   });
 

@@ -21,8 +21,8 @@ import {
   type PartnerOrder,
 } from '@/services/partnerOrders';
 
-export const PARTNER_ORDERS_KEY = ['partner', 'orders'];
-const LIST_KEY = [...PARTNER_ORDERS_KEY, 'list'];
+export const PARTNER_ORDERS_QUERY_KEY = ['partner', 'orders'];
+const LIST_QUERY_KEY = [...PARTNER_ORDERS_QUERY_KEY, 'list'];
 const POLL_INTERVAL_MS = 10_000;
 
 const CONFIRMATIONS: Record<OrderAction['type'], string> = {
@@ -40,7 +40,7 @@ type OrderPages = InfiniteData<Page<PartnerOrder>>;
 
 export function usePartnerOrders(group: ConsoleGroup): PartnerOrdersQuery {
   return useCursorQuery({
-    queryKey: [...LIST_KEY, group],
+    queryKey: [...LIST_QUERY_KEY, group],
     fetchPage: ({ cursor, signal }) => fetchPartnerOrders({ group, cursor }, signal),
     refetchInterval: POLL_INTERVAL_MS,
   });
@@ -48,7 +48,7 @@ export function usePartnerOrders(group: ConsoleGroup): PartnerOrdersQuery {
 
 export function useConsoleSummary(): UseQueryResult<ConsoleSummary> {
   return useQuery({
-    queryKey: [...PARTNER_ORDERS_KEY, 'summary'],
+    queryKey: [...PARTNER_ORDERS_QUERY_KEY, 'summary'],
     queryFn: ({ signal }) => fetchConsoleSummary(signal),
     refetchInterval: POLL_INTERVAL_MS,
   });
@@ -68,25 +68,25 @@ export function useOrderAction(
 ): OrderActionMutation {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationKey: PARTNER_ORDERS_KEY,
+    mutationKey: PARTNER_ORDERS_QUERY_KEY,
     mutationFn: sendOrderAction,
     onSuccess: (order, { type }) => {
       queryClient.setQueriesData<OrderPages>(
-        { queryKey: LIST_KEY },
+        { queryKey: LIST_QUERY_KEY },
         (data) => data && removeOutdatedOrder(data, order)
       );
       showConfirmationToast(`Order ${order.number} ${CONFIRMATIONS[type]}`);
     },
     onError,
     // After a 409 or a lost response, the order has also changed.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: PARTNER_ORDERS_KEY }),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: PARTNER_ORDERS_QUERY_KEY }),
   });
 }
 
 /** The ids of the orders that have a request in flight. */
 export function usePendingOrderIds(): string[] {
   return useMutationState({
-    filters: { mutationKey: PARTNER_ORDERS_KEY, status: 'pending' },
+    filters: { mutationKey: PARTNER_ORDERS_QUERY_KEY, status: 'pending' },
     select: (mutation) => (mutation.state.variables as OrderAction).order.id,
   });
 }

@@ -14,13 +14,13 @@ import {
 import type { Restaurant } from '@/services/restaurants';
 import type { WeeklyHours } from '@/utils/hours';
 
-const RESTAURANT_KEY = ['partner', 'restaurant'];
+const RESTAURANT_QUERY_KEY = ['partner', 'restaurant'];
 // A colleague can pause orders from another phone.
 const POLL_INTERVAL_MS = 30_000;
 
 export function usePartnerRestaurant(): UseQueryResult<Restaurant> {
   return useQuery({
-    queryKey: RESTAURANT_KEY,
+    queryKey: RESTAURANT_QUERY_KEY,
     queryFn: ({ signal }) => fetchPartnerRestaurant(signal),
     refetchInterval: POLL_INTERVAL_MS,
   });
@@ -35,8 +35,8 @@ function useRestaurantMutation<Variables>(
     scope: { id: 'partner-restaurant' },
     onSuccess: async (restaurant) => {
       // A poll that started before the change would overwrite it.
-      await queryClient.cancelQueries({ queryKey: RESTAURANT_KEY });
-      queryClient.setQueryData(RESTAURANT_KEY, restaurant);
+      await queryClient.cancelQueries({ queryKey: RESTAURANT_QUERY_KEY });
+      queryClient.setQueryData(RESTAURANT_QUERY_KEY, restaurant);
     },
   });
 }

@@ -7,5 +7,5 @@ import {
 
 /** A product's status, which changes on screen when its certificate expires. */
 export function useProductStatus(product: ProductStatusFields): ProductStatus {
-  return getProductStatus(product, useNow(60_000));
+  return getProductStatus(product, useNow());
 }

@@ -4,7 +4,7 @@ import uuid from 'react-native-uuid';
 
 import { usePayment, type Payment } from '@/hooks/usePayment';
 import { getRegistrationKey, useCancelRegistration } from '@/hooks/useRegistrations';
-import { ACTIVE_OFFERINGS_KEY } from '@/hooks/useServiceOfferings';
+import { OFFERINGS_QUERY_KEY } from '@/hooks/useServiceOfferings';
 import { ApiError } from '@/services/api/errors';
 import { createRegistration, type RegistrationRequest } from '@/services/registrations';
 
@@ -57,7 +57,7 @@ export function useRegistrationCheckout(
       return id;
     } catch (error) {
       if (error instanceof ApiError && OFFERING_ERROR_CODES.includes(error.code)) {
-        await queryClient.invalidateQueries({ queryKey: ACTIVE_OFFERINGS_KEY });
+        await queryClient.invalidateQueries({ queryKey: OFFERINGS_QUERY_KEY });
         setRefusal({ offeringId: current.request.offeringId, error });
         setIsSheetOpen(false);
       }

@@ -75,7 +75,7 @@ export function useRestaurantSearch(): RestaurantSearch {
   const parameters = useSearchParameters(position);
   const query = useRestaurantPages(parameters);
   const isOnline = useIsOnline();
-  const now = useNow(60_000);
+  const now = useNow();
   const cached = useCachedSnapshots(parameters.country);
   const fetched = useMemo(() => toSnapshots(query.data), [query.data]);
   const hasData = query.data !== undefined;

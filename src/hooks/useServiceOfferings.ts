@@ -25,12 +25,12 @@ import {
   type OfferingFields,
 } from '@/services/offerings';
 
-export const ACTIVE_OFFERINGS_KEY = ['offerings'];
-const STAFF_OFFERINGS_KEY = ['staff', 'offerings'];
+export const OFFERINGS_QUERY_KEY = ['offerings'];
+const STAFF_OFFERINGS_QUERY_KEY = ['staff', 'offerings'];
 
 export function useServiceOfferings(): UseQueryResult<Offering[]> {
   return useQuery({
-    queryKey: ACTIVE_OFFERINGS_KEY,
+    queryKey: OFFERINGS_QUERY_KEY,
     queryFn: ({ signal }) => fetchActiveOfferings(signal),
     ...PUBLIC_PERSISTENCE,
   });
@@ -38,7 +38,7 @@ export function useServiceOfferings(): UseQueryResult<Offering[]> {
 
 export function useStaffOfferings(): CursorQueryResult<Page<Offering>> {
   return useCursorQuery({
-    queryKey: STAFF_OFFERINGS_KEY,
+    queryKey: STAFF_OFFERINGS_QUERY_KEY,
     fetchPage: ({ cursor, signal }) => fetchStaffOfferings(cursor, signal),
   });
 }
@@ -72,8 +72,8 @@ export function useOfferingForm(
       offering ? updateOffering(offering.id, { ...fields, version }) : createOffering(fields),
     fetchLatest: async () => toVersionedValues(offering && (await fetchStaffOffering(offering.id))),
     onSaved: () => {
-      void queryClient.invalidateQueries({ queryKey: STAFF_OFFERINGS_KEY });
-      void queryClient.invalidateQueries({ queryKey: ACTIVE_OFFERINGS_KEY });
+      void queryClient.invalidateQueries({ queryKey: STAFF_OFFERINGS_QUERY_KEY });
+      void queryClient.invalidateQueries({ queryKey: OFFERINGS_QUERY_KEY });
       onSaved();
     },
   });

@@ -30,13 +30,13 @@ interface ProofUpload {
   upload: (uris: string[]) => void;
 }
 
-const STAFF_REGISTRATIONS_KEY = ['staff', 'registrations'];
+const STAFF_REGISTRATIONS_QUERY_KEY = ['staff', 'registrations'];
 
 export function useRegistrationSearch(
   filter: RegistrationFilter
 ): CursorQueryResult<Page<StaffRegistration>> {
   return useCursorQuery({
-    queryKey: [...STAFF_REGISTRATIONS_KEY, 'list', filter],
+    queryKey: [...STAFF_REGISTRATIONS_QUERY_KEY, 'list', filter],
     fetchPage: ({ cursor, signal }) => searchRegistrations({ ...filter, cursor }, signal),
     placeholderData: keepPreviousData,
   });
@@ -44,7 +44,7 @@ export function useRegistrationSearch(
 
 export function useStaffRegistration(id: string): UseQueryResult<StaffRegistration> {
   return useQuery({
-    queryKey: [...STAFF_REGISTRATIONS_KEY, 'detail', id],
+    queryKey: [...STAFF_REGISTRATIONS_QUERY_KEY, 'detail', id],
     queryFn: ({ signal }) => fetchStaffRegistration(id, signal),
     refetchInterval: ({ state }) => getRegistrationPollInterval(state.data),
   });
@@ -57,7 +57,7 @@ export function useRegistrationChange<Input>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSettled: () => queryClient.invalidateQueries({ queryKey: STAFF_REGISTRATIONS_KEY }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: STAFF_REGISTRATIONS_QUERY_KEY }),
   });
 }
 

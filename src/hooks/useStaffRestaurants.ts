@@ -26,11 +26,11 @@ import {
 } from '@/services/staffRestaurants';
 import type { CountryCode } from '@/utils/countries';
 
-const QUERY_KEY = ['staff', 'restaurants'];
+const STAFF_RESTAURANTS_QUERY_KEY = ['staff', 'restaurants'];
 
 /** Stores an edited restaurant, and refetches every staff and public query that may show it. */
 export function cacheEditedRestaurant(queryClient: QueryClient, restaurant: StaffRestaurant): void {
-  queryClient.setQueryData([...QUERY_KEY, 'detail', restaurant.id], restaurant);
+  queryClient.setQueryData([...STAFF_RESTAURANTS_QUERY_KEY, 'detail', restaurant.id], restaurant);
   void queryClient.invalidateQueries({ queryKey: ['staff'] });
   void queryClient.invalidateQueries({ queryKey: RESTAURANTS_QUERY_KEY });
 }
@@ -39,7 +39,7 @@ export function useStaffRestaurants(
   filters: StaffRestaurantFilters
 ): CursorQueryResult<Page<StaffRestaurant>> {
   return useCursorQuery({
-    queryKey: [...QUERY_KEY, 'list', filters],
+    queryKey: [...STAFF_RESTAURANTS_QUERY_KEY, 'list', filters],
     fetchPage: ({ cursor, signal }) => fetchStaffRestaurants({ ...filters, cursor }, signal),
     placeholderData: keepPreviousData,
   });
@@ -47,7 +47,7 @@ export function useStaffRestaurants(
 
 export function useStaffRestaurant(id: string): UseQueryResult<StaffRestaurant> {
   return useQuery({
-    queryKey: [...QUERY_KEY, 'detail', id],
+    queryKey: [...STAFF_RESTAURANTS_QUERY_KEY, 'detail', id],
     queryFn: ({ signal }) => fetchStaffRestaurant(id, signal),
   });
 }
@@ -55,7 +55,7 @@ export function useStaffRestaurant(id: string): UseQueryResult<StaffRestaurant> 
 /** The result is only advice, so a failed request counts as no duplicates. */
 export function useLikelyDuplicates(parameters: DuplicateParameters | null): StaffRestaurant[] {
   const { data } = useQuery({
-    queryKey: [...QUERY_KEY, 'duplicates', parameters],
+    queryKey: [...STAFF_RESTAURANTS_QUERY_KEY, 'duplicates', parameters],
     queryFn: parameters ? ({ signal }) => fetchLikelyDuplicates(parameters, signal) : skipToken,
   });
   return data?.items ?? [];

@@ -21,7 +21,7 @@ const MAX_PIN_COUNT = 100;
 /** The pins and clusters in `region`. Results from the device are pins only. */
 export function useVisibleMatches(search: RestaurantSearch, region: MapRegion): VisibleMatches {
   const { parameters, deviceResults } = search;
-  const now = useNow(60_000);
+  const now = useNow();
   const { data, error, refetch } = useMapMarkers({ ...parameters, ...region }, !deviceResults);
   if (!deviceResults) return { matches: data, error, refetch };
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createTextSchema } from './text';
+
 const MAX_DISPLAY_NAME_LENGTH = 60;
 
 export const emailFormSchema = z.object({
@@ -7,11 +9,7 @@ export const emailFormSchema = z.object({
 });
 
 export const displayNameFormSchema = z.object({
-  displayName: z
-    .string()
-    .trim()
-    .min(1, 'Enter your name')
-    .max(MAX_DISPLAY_NAME_LENGTH, `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters`),
+  displayName: createTextSchema(MAX_DISPLAY_NAME_LENGTH).min(1, 'Enter your name'),
 });
 
 export type DisplayNameFormValues = z.infer<typeof displayNameFormSchema>;

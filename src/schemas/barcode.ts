@@ -7,3 +7,5 @@ export const barcodeSchema = z
   .string()
   .transform(normalizeBarcode)
   .pipe(z.string(INVALID_BARCODE_MESSAGE));
+
+export const barcodeFormSchema = z.object({ barcode: barcodeSchema });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const MAX_INGREDIENT_TEXT_LENGTH = 10_000;
+export const MAX_INGREDIENT_TEXT_LENGTH = 10_000;
 
 export const ingredientCheckSchema = z.object({
   text: z

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+import { MAX_INGREDIENT_TEXT_LENGTH } from './ingredientCheck';
+import { createTextSchema } from './text';
+
 const MAX_PRODUCT_NAME_LENGTH = 200;
 const MAX_NOTE_LENGTH = 500;
-const MAX_INGREDIENT_TEXT_LENGTH = 10_000;
 const MAX_REASON_COUNT = 50;
 
 export const STORED_PRODUCT_STATUSES = [
@@ -12,13 +14,6 @@ export const STORED_PRODUCT_STATUSES = [
   'likely_not_halal',
   'unknown',
 ] as const;
-
-function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, `Use at most ${maxLength.toLocaleString('en-SG')} characters.`);
-}
 
 export const reasonSchema = z.object({
   ingredient: createTextSchema(MAX_PRODUCT_NAME_LENGTH).min(1, 'Name the ingredient.'),

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { Schemas } from '@/services/api/types';
 
+import { createTextSchema } from './text';
+
 type ReportReason = Schemas['ReportReason'];
 
 const MAX_MESSAGE_LENGTH = 1000;
@@ -38,7 +40,7 @@ export const reportSchema = z
       [...RESTAURANT_REPORT_REASONS, ...PRODUCT_REPORT_REASONS],
       'Choose what is wrong'
     ),
-    message: z.string().trim().max(MAX_MESSAGE_LENGTH, 'Use at most 1,000 characters'),
+    message: createTextSchema(MAX_MESSAGE_LENGTH),
   })
   .refine(({ reason, message }) => reason !== 'other' || message !== '', {
     path: ['message'],

@@ -1,5 +1,6 @@
 import { api, unwrapResponse } from '@/services/api/client';
 import { hasErrorStatus } from '@/services/api/errors';
+import { createMultipartOptions } from '@/services/api/multipart';
 import type { Page, Schemas } from '@/services/api/types';
 
 export type Contribution = Schemas['ContributionResponse'];
@@ -27,16 +28,12 @@ export function uploadContributionPhotos(
   parts: PhotoPart[],
   signal: AbortSignal
 ): Promise<Contribution> {
-  const formData = new FormData();
-  for (const { content, label } of parts) {
-    formData.append('photos', content);
-    formData.append('labels', label);
-  }
+  const photos = parts.map(({ content }) => content);
+  const labels = parts.map(({ label }) => label);
   return unwrapResponse(
     api.POST('/contributions/{contribution_id}/photos', {
       params: { path: { contribution_id: id } },
-      body: { photos: [], labels: [] },
-      bodySerializer: () => formData,
+      ...createMultipartOptions({ photos, labels }),
       signal,
     })
   );

@@ -1,4 +1,5 @@
 import { api, unwrapResponse } from '@/services/api/client';
+import { createMultipartOptions } from '@/services/api/multipart';
 import type { Schemas } from '@/services/api/types';
 import type { MenuItem } from '@/services/menus';
 
@@ -28,11 +29,7 @@ export function setMenuItemPhoto(itemId: string, photo: Blob | null): Promise<Me
   const params = { path: { item_id: itemId } };
   if (!photo) return unwrapResponse(api.DELETE(path, { params }));
 
-  const formData = new FormData();
-  formData.append('photo', photo);
-  return unwrapResponse(
-    api.PUT(path, { params, body: { photo: '' }, bodySerializer: () => formData })
-  );
+  return unwrapResponse(api.PUT(path, { params, ...createMultipartOptions({ photo }) }));
 }
 
 export async function saveMenuOrder(categories: readonly PartnerMenuCategory[]): Promise<void> {

@@ -1,5 +1,7 @@
 import { api, unwrapResponse } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
+import { fetchOrder } from '@/services/orders';
+import { fetchRegistration } from '@/services/registrations';
 
 export type PaymentIntent = Schemas['IntentResponse'];
 export type Refund = Schemas['RefundResponse'];
@@ -20,14 +22,7 @@ export function fetchPurchase(
   { kind, id }: PurchaseReference,
   signal: AbortSignal
 ): Promise<Purchase> {
-  return unwrapResponse<Purchase>(
-    kind === 'order'
-      ? api.GET('/orders/{order_id}', { params: { path: { order_id: id } }, signal })
-      : api.GET('/registrations/{registration_id}', {
-          params: { path: { registration_id: id } },
-          signal,
-        })
-  );
+  return kind === 'order' ? fetchOrder(id, signal) : fetchRegistration(id, signal);
 }
 
 export async function fetchPaymentAvailability(signal: AbortSignal): Promise<boolean> {

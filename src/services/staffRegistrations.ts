@@ -1,4 +1,5 @@
 import { api, unwrapResponse } from '@/services/api/client';
+import { createMultipartOptions } from '@/services/api/multipart';
 import type { Page, Schemas } from '@/services/api/types';
 
 export type StaffRegistration = Schemas['StaffRegistrationResponse'];
@@ -67,13 +68,10 @@ export function setProofNote(id: string, proofNote: string): Promise<StaffRegist
 }
 
 export function addProofPhoto(id: string, photo: Blob): Promise<StaffRegistration> {
-  const formData = new FormData();
-  formData.append('photos', photo);
   return unwrapResponse(
     api.POST('/staff/registrations/{registration_id}/proof', {
       params: { path: { registration_id: id } },
-      body: { photos: [] },
-      bodySerializer: () => formData,
+      ...createMultipartOptions({ photos: [photo] }),
     })
   );
 }

@@ -1,5 +1,6 @@
 import type { Coordinate } from '@/adapters/location/location';
 import { api, unwrapResponse } from '@/services/api/client';
+import { createMultipartOptions } from '@/services/api/multipart';
 import type { Page, Schemas } from '@/services/api/types';
 import type { CountryCode } from '@/utils/countries';
 
@@ -62,11 +63,7 @@ export function setRestaurantPhoto(id: string, photo: Blob | null): Promise<Staf
   const params = { path: { restaurant_id: id } };
   if (!photo) return unwrapResponse(api.DELETE(path, { params }));
 
-  const formData = new FormData();
-  formData.append('photo', photo);
-  return unwrapResponse(
-    api.PUT(path, { params, body: { photo: '' }, bodySerializer: () => formData })
-  );
+  return unwrapResponse(api.PUT(path, { params, ...createMultipartOptions({ photo }) }));
 }
 
 export function applyRestaurantAction(

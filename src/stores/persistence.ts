@@ -4,11 +4,9 @@ import { createJSONStorage, type PersistOptions } from 'zustand/middleware';
 
 interface PersistSettings<State, Saved> {
   name: string;
-  /** Increase it when the shape of `Saved` changes. */
+  /** Increase it when the shape of `Saved` changes; state saved in another version is discarded. */
   version: number;
   partialize: (state: State) => Saved;
-  /** Converts state saved in another version. Without it, that state is discarded. */
-  migrate?: (saved: unknown, version: number) => Saved;
 }
 
 interface PersistedStore {
@@ -18,18 +16,20 @@ interface PersistedStore {
   };
 }
 
+// Android's AsyncStorage cannot read a row over 2 MB, and a character takes up to 3 bytes.
+export const MAX_STORED_CHARACTER_COUNT = 600_000;
+
 /** Options for zustand's `persist` middleware that save to AsyncStorage. */
 export function createPersistOptions<State, Saved>({
   name,
   version,
   partialize,
-  migrate,
 }: PersistSettings<State, Saved>): PersistOptions<State, Partial<Saved>> {
   return {
     name: `dulang.${name}`,
     version,
     partialize,
-    migrate: migrate ?? (() => ({})),
+    migrate: () => ({}),
     storage: {
       ...createJSONStorage<Partial<Saved>>(() => AsyncStorage)!,
       // zustand never finishes hydrating after a failed read, so unreadable state counts as absent.

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import type { Product } from '@/services/products';
-import { createPersistOptions } from '@/stores/persistence';
+import { createPersistOptions, MAX_STORED_CHARACTER_COUNT } from '@/stores/persistence';
 import { getProductStatus, type ProductStatus } from '@/utils/productStatus';
 
 /** The server's latest answer for a barcode. */
@@ -34,14 +34,12 @@ interface ScanHistoryState {
 }
 
 export const MAX_SCAN_COUNT = 100;
-// Android's AsyncStorage cannot read a row over 2 MB, and a character takes up to 3 bytes.
-const MAX_CHARACTER_COUNT = 600_000;
 
 function truncateScans(scans: Scan[]): Scan[] {
   let characterCount = 0;
   return scans.slice(0, MAX_SCAN_COUNT).filter((scan) => {
     characterCount += JSON.stringify(scan).length;
-    return characterCount <= MAX_CHARACTER_COUNT;
+    return characterCount <= MAX_STORED_CHARACTER_COUNT;
   });
 }
 

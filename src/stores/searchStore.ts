@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { RestaurantFilters } from '@/services/restaurants';
 
-export type SearchView = 'list' | 'map';
+type SearchView = 'list' | 'map';
 
 interface SearchFields {
   text: string;

@@ -42,6 +42,10 @@ export function useCurrentUser(): User | null {
   return useSessionStore((state) => state.user);
 }
 
+export function useIsSignedIn(): boolean {
+  return useSessionStore((state) => state.user !== null);
+}
+
 /** The user to whom cached data and open forms belong. An expired session does not change it. */
 export function selectSessionOwner(state: SessionState): User | null {
   return state.user ?? state.expiredUser;

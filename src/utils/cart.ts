@@ -14,15 +14,15 @@ export interface Cart {
   pickupAt: string | null;
 }
 
-export interface CartRevision {
+interface CartRevision {
   /** The lines that can still be ordered, at the menu's prices. */
   lines: CartLine[];
   /** A sentence for each line that is gone or has another price. */
   changes: string[];
 }
 
-export const MAX_ITEM_QUANTITY = 20;
-export const MAX_ORDER_QUANTITY = 30;
+const MAX_ITEM_QUANTITY = 20;
+const MAX_ORDER_QUANTITY = 30;
 export const MAX_NOTE_LENGTH = 200;
 
 export function countItems(lines: readonly CartLine[]): number {

@@ -1,27 +1,28 @@
+import type { Coordinate } from '@/adapters/location/location';
 import type { Schemas } from '@/services/api/types';
 
 export type CountryCode = Schemas['Country'];
 
-export interface Country {
+interface Country {
   code: CountryCode;
   name: string;
   /** The geographic centre, in WGS-84. */
-  center: { latitude: number; longitude: number };
+  center: Coordinate;
 }
 
 export const DEFAULT_COUNTRY_CODE: CountryCode = 'SG';
 export const PRE_ORDER_COUNTRY_CODE: CountryCode = 'SG';
 
 export const COUNTRIES: Record<CountryCode, Country> = {
-  SG: { code: 'SG', name: 'Singapore', center: { latitude: 1.35, longitude: 103.82 } },
-  MY: { code: 'MY', name: 'Malaysia', center: { latitude: 4.21, longitude: 101.98 } },
-  ID: { code: 'ID', name: 'Indonesia', center: { latitude: -2.5, longitude: 118 } },
-  CN: { code: 'CN', name: 'China', center: { latitude: 35.86, longitude: 104.2 } },
-  JP: { code: 'JP', name: 'Japan', center: { latitude: 36.2, longitude: 138.25 } },
-  KR: { code: 'KR', name: 'South Korea', center: { latitude: 36.4, longitude: 127.8 } },
-  VN: { code: 'VN', name: 'Vietnam', center: { latitude: 16.05, longitude: 107.5 } },
-  AU: { code: 'AU', name: 'Australia', center: { latitude: -25.27, longitude: 133.78 } },
-  US: { code: 'US', name: 'United States', center: { latitude: 39.83, longitude: -98.58 } },
+  SG: { code: 'SG', name: 'Singapore', center: { lat: 1.35, lng: 103.82 } },
+  MY: { code: 'MY', name: 'Malaysia', center: { lat: 4.21, lng: 101.98 } },
+  ID: { code: 'ID', name: 'Indonesia', center: { lat: -2.5, lng: 118 } },
+  CN: { code: 'CN', name: 'China', center: { lat: 35.86, lng: 104.2 } },
+  JP: { code: 'JP', name: 'Japan', center: { lat: 36.2, lng: 138.25 } },
+  KR: { code: 'KR', name: 'South Korea', center: { lat: 36.4, lng: 127.8 } },
+  VN: { code: 'VN', name: 'Vietnam', center: { lat: 16.05, lng: 107.5 } },
+  AU: { code: 'AU', name: 'Australia', center: { lat: -25.27, lng: 133.78 } },
+  US: { code: 'US', name: 'United States', center: { lat: 39.83, lng: -98.58 } },
 };
 
 /** In the order that pickers list them. */

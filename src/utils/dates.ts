@@ -3,8 +3,6 @@ import moment, { type Moment } from 'moment';
 /** An ISO 8601 timestamp, a Date, or milliseconds since the epoch. */
 type Instant = string | number | Date;
 
-export const SINGAPORE_UTC_OFFSET_MINUTES = 480;
-
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const TIME_FORMAT = 'h:mm a';
 const DATE_FORMAT = 'D MMM YYYY';
@@ -42,10 +40,4 @@ export function formatDateTime(instant: Instant, utcOffsetMinutes?: number): str
     nextWeek: absoluteFormat,
     sameElse: absoluteFormat,
   });
-}
-
-/** "5 minutes ago" */
-export function formatElapsedTime(instant: Instant, now: Instant): string {
-  // A device clock that runs behind the server's would otherwise give "in a few seconds".
-  return moment.min(moment(instant), moment(now)).from(now);
 }

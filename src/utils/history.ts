@@ -1,5 +1,8 @@
 import type { HistoryEntry } from '@/services/staff';
 import { formatDate } from '@/utils/dates';
+import { HALAL_STATUS_APPEARANCES } from '@/utils/halalStatus';
+import { PRODUCT_STATUS_APPEARANCES } from '@/utils/productStatus';
+import { ROLE_LABELS } from '@/utils/roles';
 
 type FieldChange = HistoryEntry['changes'][number];
 
@@ -18,16 +21,13 @@ const FIELD_LABELS: Record<string, string> = {
 
 const ENUM_FIELDS = ['halal_type', 'status', 'role'];
 
+const STATUS_LABELS = Object.entries({
+  ...HALAL_STATUS_APPEARANCES,
+  ...PRODUCT_STATUS_APPEARANCES,
+}).map(([status, { label }]) => [status, label]);
 const ENUM_LABELS: Record<string, string> = {
-  certified: 'Halal certified',
-  muslim_friendly: 'Muslim-friendly',
-  likely_halal: 'Likely Halal',
-  doubtful: 'Doubtful',
-  likely_not_halal: 'Likely not Halal',
-  unknown: 'Unknown',
-  customer: 'Customer',
-  partner: 'Partner',
-  staff: 'Staff',
+  ...Object.fromEntries(STATUS_LABELS),
+  ...ROLE_LABELS,
 };
 
 const SOURCE_LABELS: Record<HistoryEntry['source'], string> = {

@@ -4,7 +4,7 @@ import type { Restaurant } from '@/services/restaurants';
 import type { Tone } from '@/theme';
 import { formatOpeningTime, WEEKDAY_NAMES, WEEKDAYS, type WeeklyHours } from '@/utils/hours';
 
-export interface OpenState {
+interface OpenState {
   isOpen: boolean;
   label: string;
   /** The next change, such as "until 10 pm". */

@@ -16,8 +16,6 @@ type Reply = ((request: RecordedRequest) => unknown) | object | undefined;
 /** Replies by "METHOD /path", without the query string. */
 export type Replies = Record<string, Reply>;
 
-export type FakeNetwork = ReturnType<typeof installFakeNetwork>;
-
 /** The server's error response. */
 export function createErrorReply(status: number, message = 'Request refused', code = 'error') {
   return Response.json({ code, message, detail: message }, { status });

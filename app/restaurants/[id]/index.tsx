@@ -17,7 +17,7 @@ const SKELETON = (
   </>
 );
 
-export default function RestaurantScreen(): ReactElement {
+export default function RestaurantRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRestaurant(id);
   const cacheOpened = useRestaurantCacheStore((state) => state.cacheOpened);

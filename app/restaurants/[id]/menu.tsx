@@ -7,7 +7,7 @@ import { ListSkeleton } from '@/components/ui';
 import { useMenu, usePickupSlots } from '@/hooks/useMenu';
 import { useArePaymentsAvailable } from '@/hooks/usePayment';
 
-export default function RestaurantMenuScreen(): ReactElement {
+export default function RestaurantMenuRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const menuQuery = useMenu(id);
   const slotsQuery = usePickupSlots(id);

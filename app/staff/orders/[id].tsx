@@ -9,7 +9,7 @@ import { useStaffOrder } from '@/hooks/useStaffOrders';
 
 const TITLE = 'Order';
 
-function StaffOrderScreen(): ReactElement {
+function StaffOrderLoader(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useStaffOrder(id);
 
@@ -23,7 +23,7 @@ function StaffOrderScreen(): ReactElement {
 export default function StaffOrderRoute(): ReactElement {
   return (
     <RoleGate requiredRole="staff" title={TITLE}>
-      <StaffOrderScreen />
+      <StaffOrderLoader />
     </RoleGate>
   );
 }

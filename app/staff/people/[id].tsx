@@ -11,7 +11,7 @@ import { usePerson } from '@/hooks/usePeople';
 
 const TITLE = 'Person';
 
-export default function StaffPersonScreen(): ReactElement {
+export default function StaffPersonRoute(): ReactElement {
   return (
     <RoleGate requiredRole="staff" title={TITLE}>
       <PersonRecord />

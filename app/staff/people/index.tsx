@@ -10,7 +10,7 @@ import { usePeople } from '@/hooks/usePeople';
 
 const TITLE = 'People';
 
-export default function StaffPeopleScreen(): ReactElement {
+export default function StaffPeopleRoute(): ReactElement {
   return (
     <RoleGate requiredRole="staff" title={TITLE}>
       <PeopleList />

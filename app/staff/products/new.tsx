@@ -2,15 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { RoleGate } from '@/components/app/RoleGate';
 import { BarcodeField } from '@/components/contributions/BarcodeField';
 import { Button, Screen, Text } from '@/components/ui';
-import { barcodeSchema } from '@/schemas/barcode';
+import { barcodeFormSchema } from '@/schemas/barcode';
 
 const TITLE = 'New product';
-const barcodeFormSchema = z.object({ barcode: barcodeSchema });
 
 /** Asks for the barcode first, so that nobody types out a product that already exists. */
 function NewProductBarcodeForm(): ReactElement {

@@ -9,7 +9,7 @@ import { useReport } from '@/hooks/useReports';
 
 const TITLE = 'Report';
 
-export default function StaffReportScreen(): ReactElement {
+export default function StaffReportRoute(): ReactElement {
   return (
     <RoleGate requiredRole="staff" title={TITLE}>
       <ReportLoader />

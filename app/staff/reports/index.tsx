@@ -24,7 +24,7 @@ const EMPTY_STATES: Record<ReportState, { title: string; message: string }> = {
   dismissed: { title: 'No dismissed reports', message: 'Reports that you dismiss are kept here.' },
 };
 
-export default function StaffReportsScreen(): ReactElement {
+export default function StaffReportsRoute(): ReactElement {
   return (
     <RoleGate requiredRole="staff" title={TITLE}>
       <ReportList />

@@ -19,7 +19,7 @@ const ADD_ACTION = {
   onPress: () => router.push('/staff/restaurants/new'),
 };
 
-export default function StaffRestaurantsScreen(): ReactElement {
+export default function StaffRestaurantsRoute(): ReactElement {
   return (
     <RoleGate requiredRole="staff" title={TITLE}>
       <StaffRestaurantList />

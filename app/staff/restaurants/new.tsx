@@ -5,7 +5,7 @@ import { RestaurantForm } from '@/components/staffRestaurants/RestaurantForm';
 
 const TITLE = 'New restaurant';
 
-export default function NewRestaurantScreen(): ReactElement {
+export default function NewRestaurantRoute(): ReactElement {
   return (
     <RoleGate requiredRole="staff" title={TITLE}>
       <RestaurantForm title={TITLE} />

@@ -11,7 +11,6 @@ interface DateTimeSheetProps extends DateTimePickerProps {
 export function DateTimeSheet({
   title,
   initialValue,
-  minimumDate = '',
   onConfirm,
   onClose,
   renderInput,
@@ -23,14 +22,12 @@ export function DateTimeSheet({
     onClose();
   }
 
-  const isValid = draft !== '' && draft >= minimumDate;
-
   return (
     <Sheet
       visible
       title={title}
       onClose={onClose}
-      footer={<Button label="Done" disabled={!isValid} onPress={confirmDraft} />}
+      footer={<Button label="Done" disabled={draft === ''} onPress={confirmDraft} />}
     >
       {renderInput(draft, setDraft)}
     </Sheet>

@@ -22,14 +22,13 @@ function toValue(date: Date, mode: Mode): string {
   return moment(date).format(VALUE_FORMATS[mode]);
 }
 
-function toMinimumDate({ minimumDate }: DateTimePickerProps): Date | undefined {
-  return minimumDate ? toLocalDate(minimumDate, 'date') : undefined;
-}
-
 // The library's declarative component reopens Android's dialog whenever a callback prop changes.
-function AndroidDateTimePicker(props: DateTimePickerProps): null {
-  const { mode, initialValue, onConfirm, onClose } = props;
-
+function AndroidDateTimePicker({
+  mode,
+  initialValue,
+  onConfirm,
+  onClose,
+}: DateTimePickerProps): null {
   const confirmDate = useEffectEvent((date: Date) => {
     onConfirm(toValue(date, mode));
     onClose();
@@ -38,7 +37,6 @@ function AndroidDateTimePicker(props: DateTimePickerProps): null {
     DateTimePickerAndroid.open({
       mode,
       value: toLocalDate(initialValue, mode),
-      minimumDate: toMinimumDate(props),
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: onClose,
       onError: onClose,
@@ -65,7 +63,6 @@ function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
           display="spinner"
           themeVariant="light"
           value={toLocalDate(draft, mode)}
-          minimumDate={toMinimumDate(props)}
           onValueChange={(_event, date) => onDraftChange(toValue(date, mode))}
           style={styles.spinner}
         />

@@ -4,8 +4,6 @@ export interface DateTimePickerProps {
   mode: 'date' | 'time';
   title: string;
   initialValue: string;
-  /** The earliest date that can be picked, inclusive. */
-  minimumDate?: string;
   /** Called before `onClose` if the user confirms a value. */
   onConfirm: (value: string) => void;
   onClose: () => void;

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
-export type ByteCounter = (uri: string) => Promise<number>;
+type ByteCounter = (uri: string) => Promise<number>;
 
 const MAX_LONG_EDGE_PIXELS = 1600;
 const MAX_PHOTO_BYTE_COUNT = 1_500_000;

@@ -5,7 +5,7 @@ import { SignInPrompt } from '@/components/app/SignInPrompt';
 import { Screen } from '@/components/ui';
 import {
   selectSessionOwner,
-  useCurrentUser,
+  useIsSignedIn,
   useSessionStore,
   type User,
 } from '@/stores/sessionStore';
@@ -24,7 +24,7 @@ interface SignInGateProps {
  * form is intact when the same user has signed in again.
  */
 export function SignInGate({ title, message, children }: SignInGateProps): ReactElement {
-  const isSignedIn = useCurrentUser() !== null;
+  const isSignedIn = useIsSignedIn();
   const owner = useSessionStore(selectSessionOwner);
 
   return (

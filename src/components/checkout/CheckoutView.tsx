@@ -14,7 +14,7 @@ import { usePickupSlots } from '@/hooks/useMenu';
 import { useArePaymentsAvailable } from '@/hooks/usePayment';
 import type { Menu } from '@/services/menus';
 import { useCartStore } from '@/stores/cartStore';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsSignedIn } from '@/stores/sessionStore';
 import { getTotalCents, reviseLines, type Cart } from '@/utils/cart';
 import { formatDateTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
@@ -53,7 +53,7 @@ export function CheckoutView({ cart, menu, onPaid }: CheckoutViewProps): ReactEl
     hasMenuChanges: revision.changes.length > 0,
     areSlotsLoading: slotsQuery.isPending,
     isSlotOffered: pickupAt !== null && slots.includes(pickupAt),
-    isSignedIn: useCurrentUser() !== null,
+    isSignedIn: useIsSignedIn(),
   });
   const isEditable = step !== 'confirming';
 

@@ -14,8 +14,6 @@ interface DateFieldProps {
   onChange: (value: string) => void;
   /** Offers a button that clears the date. */
   onClear?: () => void;
-  /** "YYYY-MM-DD", inclusive. */
-  minimumDate?: string;
   placeholder?: string;
   error?: string;
 }
@@ -25,7 +23,6 @@ export function DateField({
   value,
   onChange,
   onClear,
-  minimumDate,
   placeholder = 'Choose a date',
   error,
 }: DateFieldProps): ReactElement {
@@ -33,8 +30,7 @@ export function DateField({
   const [initialValue, setInitialValue] = useState<string | null>(null);
 
   function openPicker(): void {
-    const date = value || moment().format(VALUE_FORMATS.date);
-    setInitialValue(minimumDate && date < minimumDate ? minimumDate : date);
+    setInitialValue(value || moment().format(VALUE_FORMATS.date));
   }
 
   return (
@@ -61,7 +57,6 @@ export function DateField({
           mode="date"
           title={label}
           initialValue={initialValue}
-          minimumDate={minimumDate}
           onConfirm={onChange}
           onClose={() => setInitialValue(null)}
         />

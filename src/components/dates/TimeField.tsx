@@ -7,22 +7,19 @@ import { formatTimeOfDay } from '@/utils/dates';
 
 interface TimeFieldProps {
   label: string;
-  /** Keeps `label` for screen readers and the picker's title only. */
-  hideLabel?: boolean;
   /** 24-hour "HH:mm" */
   value: string;
   onChange: (value: string) => void;
-  error?: string;
 }
 
-export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): ReactElement {
+export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElement {
   const { DateTimePicker } = useAdapters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
     <View>
       <SelectField
-        {...fieldProps}
+        label={label}
         value={formatTimeOfDay(value)}
         icon="time-outline"
         onPress={() => setIsPickerOpen(true)}
@@ -30,7 +27,7 @@ export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): R
       {isPickerOpen && (
         <DateTimePicker
           mode="time"
-          title={fieldProps.label}
+          title={label}
           initialValue={value}
           onConfirm={onChange}
           onClose={() => setIsPickerOpen(false)}

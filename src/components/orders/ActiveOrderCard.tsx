@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { Card, Divider, ListRow, Thumbnail } from '@/components/ui';
 import { flattenPages } from '@/hooks/useCursorQuery';
 import { useOrderPages } from '@/hooks/useOrders';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsSignedIn } from '@/stores/sessionStore';
 import { formatDateTime } from '@/utils/dates';
 import { summarizeOrder } from '@/utils/orderStatus';
 import { pluralize } from '@/utils/pluralize';
 
 /** The newest active order, for Home. It renders nothing without one. */
 export function ActiveOrderCard(): ReactElement | null {
-  const isSignedIn = useCurrentUser() !== null;
+  const isSignedIn = useIsSignedIn();
   const [order, ...otherOrders] = flattenPages(useOrderPages('active').data);
   if (!isSignedIn || !order) return null;
 

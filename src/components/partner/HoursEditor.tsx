@@ -21,7 +21,6 @@ interface HoursEditorProps {
   onChange: (value: WeeklyHours | null) => void;
   /** Removes the "Hours not listed" choice. */
   isRequired?: boolean;
-  error?: string;
 }
 
 /** A controlled field for a week's opening hours, with one day expanded at a time. */
@@ -29,7 +28,6 @@ export function HoursEditor({
   value,
   onChange,
   isRequired = false,
-  error,
 }: HoursEditorProps): ReactElement {
   const [expandedDay, setExpandedDay] = useState<Weekday | null>(null);
   const [isCopySheetOpen, setIsCopySheetOpen] = useState(false);
@@ -75,7 +73,6 @@ export function HoursEditor({
       {!isRequired && (
         <Checkbox label="Hours not listed" value={value === null} onChange={toggleListing} />
       )}
-      <FieldError message={error} />
       {value && expandedDay && isCopySheetOpen && (
         <CopyHoursSheet
           sourceDay={expandedDay}

@@ -5,7 +5,11 @@ import { Button, Screen } from '@/components/ui';
 import { useAdvanceOrder } from '@/hooks/useAdvanceOrder';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useNewOrderAlert } from '@/hooks/useNewOrderAlert';
-import { PARTNER_ORDERS_KEY, useConsoleSummary, usePartnerOrders } from '@/hooks/usePartnerOrders';
+import {
+  PARTNER_ORDERS_QUERY_KEY,
+  useConsoleSummary,
+  usePartnerOrders,
+} from '@/hooks/usePartnerOrders';
 import type { ConsoleGroup, OrderAction, PartnerOrder } from '@/services/partnerOrders';
 import { pluralize } from '@/utils/pluralize';
 
@@ -35,7 +39,7 @@ export function PartnerConsole({ title }: PartnerConsoleProps): ReactElement {
   const { advanceOrder, failure, dismissFailure } = useAdvanceOrder();
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  useLiveUpdates('order', PARTNER_ORDERS_KEY);
+  useLiveUpdates('order', PARTNER_ORDERS_QUERY_KEY);
   useNewOrderAlert(newOrdersQuery);
 
   function handleAction(type: OrderAction['type'], order: PartnerOrder): void {

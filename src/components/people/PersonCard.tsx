@@ -5,6 +5,7 @@ import { Badge, BadgeRow, Card, Icon, Text, Thumbnail } from '@/components/ui';
 import type { Person } from '@/services/people';
 import { useCurrentUser } from '@/stores/sessionStore';
 import { SPACING } from '@/theme';
+import { ROLE_LABELS } from '@/utils/roles';
 
 interface PersonCardProps {
   person: Person;
@@ -14,21 +15,20 @@ interface PersonCardProps {
 
 export const PERSON_THUMBNAIL_SIZE = 56;
 
-const ROLE_APPEARANCES = {
-  customer: { label: 'Customer', illustration: 'person', tint: 'blue' },
-  partner: { label: 'Partner', illustration: 'store', tint: 'peach' },
-  staff: { label: 'Staff', illustration: 'key', tint: 'purple' },
+const ROLE_ARTWORK = {
+  customer: { illustration: 'person', tint: 'blue' },
+  partner: { illustration: 'store', tint: 'peach' },
+  staff: { illustration: 'key', tint: 'purple' },
 } as const;
 
 export function PersonCard({ person, onPress }: PersonCardProps): ReactElement {
   const { id, email, displayName, role, partnerRestaurant } = person;
-  const { label, ...artwork } = ROLE_APPEARANCES[role];
   const caption = [displayName, partnerRestaurant?.name].filter(Boolean).join(' · ');
   const isOwnAccount = useCurrentUser()?.id === id;
 
   return (
     <Card raised={!onPress} onPress={onPress} style={styles.card}>
-      <Thumbnail {...artwork} size={PERSON_THUMBNAIL_SIZE} />
+      <Thumbnail {...ROLE_ARTWORK[role]} size={PERSON_THUMBNAIL_SIZE} />
       <View style={styles.details}>
         {/* Anyone can choose any name, so the verified address comes first. */}
         <Text variant="bodyStrong">{email}</Text>
@@ -38,7 +38,7 @@ export function PersonCard({ person, onPress }: PersonCardProps): ReactElement {
           </Text>
         )}
         <BadgeRow>
-          <Badge label={label} />
+          <Badge label={ROLE_LABELS[role]} />
           {isOwnAccount && <Badge label="You" />}
         </BadgeRow>
       </View>

@@ -12,11 +12,10 @@ interface PhotoFieldProps {
   value: string | null;
   /** Receives the URI of a compressed temporary file, or null when the photo is removed. */
   onChange: (uri: string | null) => void;
-  error?: string;
 }
 
 /** A form field for one optional photo. */
-export function PhotoField({ label, value, onChange, error }: PhotoFieldProps): ReactElement {
+export function PhotoField({ label, value, onChange }: PhotoFieldProps): ReactElement {
   return (
     <View style={styles.field}>
       <Text variant="captionStrong">{label}</Text>
@@ -25,7 +24,6 @@ export function PhotoField({ label, value, onChange, error }: PhotoFieldProps): 
         maxCount={1}
         onAdd={([uri = null]) => onChange(uri)}
         onRemove={() => onChange(null)}
-        error={error}
       />
     </View>
   );

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AddRow, FieldError } from '@/components/ui';
+import { AddRow } from '@/components/ui';
 import { SPACING } from '@/theme';
 
 import { formatPhotoLabel, type Photo } from './photo';
@@ -18,7 +18,6 @@ interface PhotoStripProps {
   onRemove?: (index: number) => void;
   /** Makes each caption a button, for choosing the photo's label. */
   onCaptionPress?: (index: number) => void;
-  error?: string;
 }
 
 // Above this, a caption no longer fits in a third of a small screen.
@@ -31,7 +30,6 @@ export function PhotoStrip({
   onAdd,
   onRemove,
   onCaptionPress,
-  error,
 }: PhotoStripProps): ReactElement {
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -64,7 +62,6 @@ export function PhotoStrip({
           </View>
         )}
       </View>
-      <FieldError message={error} />
       {onAdd && isPickerOpen && (
         <PhotoSourcePicker
           limit={remainingCount}

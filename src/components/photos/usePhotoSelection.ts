@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useAdapters } from '@/adapters/adapters';
 import { useDevicePermission } from '@/hooks/useDevicePermission';
 
-export type PhotoOrigin = 'camera' | 'gallery' | 'recovered';
+type PhotoOrigin = 'camera' | 'gallery' | 'recovered';
 
 interface PhotoSelection {
   select: (origin: PhotoOrigin) => void;

@@ -18,7 +18,7 @@ interface ScanRowProps {
 export function ScanRow({ scan }: ScanRowProps): ReactElement {
   const { barcode, scannedAt, statusAtScan, snapshot } = scan;
   const product = snapshot?.product;
-  const now = useNow(60_000);
+  const now = useNow();
 
   return (
     <ListRow

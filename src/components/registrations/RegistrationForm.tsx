@@ -20,7 +20,7 @@ import {
   type RegistrationValues,
 } from '@/schemas/registration';
 import type { Offering, ServiceType } from '@/services/offerings';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsSignedIn } from '@/stores/sessionStore';
 import { formatMoney } from '@/utils/money';
 import { isOfferingOpen, SERVICES } from '@/utils/offerings';
 import { formatWakalahStatement } from '@/utils/registrations';
@@ -35,7 +35,7 @@ const CONSENT_LABEL = 'I agree that the meat is distributed in Bandung, Indonesi
 
 export function RegistrationForm({ type, offerings }: RegistrationFormProps): ReactElement {
   const service = SERVICES[type];
-  const isSignedIn = useCurrentUser() !== null;
+  const isSignedIn = useIsSignedIn();
   const isOnline = useIsOnline();
   const arePaymentsAvailable = useArePaymentsAvailable();
   const { control, handleSubmit, formState } = useForm<RegistrationValues>({

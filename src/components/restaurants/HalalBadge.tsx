@@ -14,6 +14,6 @@ interface HalalBadgeProps {
 
 /** A restaurant's Halal status. Cached data shows a certificate that has lapsed as expired. */
 export function HalalBadge({ restaurant }: HalalBadgeProps): ReactElement {
-  const now = useNow(60_000);
+  const now = useNow();
   return <Badge {...HALAL_STATUS_APPEARANCES[getHalalStatus(restaurant, now)]} />;
 }

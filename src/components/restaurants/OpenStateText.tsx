@@ -12,7 +12,7 @@ interface OpenStateTextProps {
 
 /** "Open · until 10 pm", in the restaurant's zone. */
 export function OpenStateText({ restaurant, large = false }: OpenStateTextProps): ReactElement {
-  const { label, detail, tone } = getOpenState(restaurant, useNow(60_000));
+  const { label, detail, tone } = getOpenState(restaurant, useNow());
   const strongVariant = large ? 'bodyStrong' : 'captionStrong';
 
   return (

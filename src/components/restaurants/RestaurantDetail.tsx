@@ -35,7 +35,7 @@ interface RestaurantDetailProps {
 
 export function RestaurantDetail({ restaurant, query }: RestaurantDetailProps): ReactElement {
   const { id, name, address, phone, isArchived, acceptsPreOrders } = restaurant;
-  const now = useNow(60_000);
+  const now = useNow();
   const { position } = usePosition();
   const { openDirections, directionsError } = useDirections();
   const actions = useRestaurantActions({ restaurant, fetchedAt: query.dataUpdatedAt });

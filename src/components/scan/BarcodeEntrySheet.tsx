@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Button, FormTextField, Sheet, Text } from '@/components/ui';
-import { barcodeSchema } from '@/schemas/barcode';
+import { barcodeFormSchema } from '@/schemas/barcode';
 
 interface BarcodeEntrySheetProps {
   /** Receives a valid, normalized barcode. */
@@ -12,11 +11,9 @@ interface BarcodeEntrySheetProps {
   onClose: () => void;
 }
 
-const entrySchema = z.object({ barcode: barcodeSchema });
-
 export function BarcodeEntrySheet({ onSubmit, onClose }: BarcodeEntrySheetProps): ReactElement {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(entrySchema),
+    resolver: zodResolver(barcodeFormSchema),
     defaultValues: { barcode: '' },
     // A barcode is invalid until its last digit, so checking each keystroke would only nag.
     reValidateMode: 'onSubmit',

@@ -3,6 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { ListGroup, ListRow, Switch } from '@/components/ui';
 import type { RestaurantFormControl } from '@/schemas/restaurant';
+import { PRE_ORDER_COUNTRY_CODE } from '@/utils/countries';
 
 interface PartnerSectionProps {
   control: RestaurantFormControl;
@@ -12,13 +13,13 @@ const LABEL = 'Pre-order partner';
 
 export function PartnerSection({ control }: PartnerSectionProps): ReactElement {
   const { field } = useController({ control, name: 'isPartner' });
-  const isInSingapore = useWatch({ control, name: 'country' }) === 'SG';
+  const isInPreOrderCountry = useWatch({ control, name: 'country' }) === PRE_ORDER_COUNTRY_CODE;
 
   return (
     <ListGroup
       title="Pre-order"
       footnote={
-        isInSingapore
+        isInPreOrderCountry
           ? 'A partner needs opening hours, and an account from People to add its menu and take orders.'
           : 'Pre-order is available only in Singapore.'
       }
@@ -30,7 +31,7 @@ export function PartnerSection({ control }: PartnerSectionProps): ReactElement {
           <Switch
             label={LABEL}
             value={field.value}
-            disabled={!isInSingapore && !field.value}
+            disabled={!isInPreOrderCountry && !field.value}
             onChange={field.onChange}
           />
         }

@@ -24,9 +24,8 @@ const COUNTRY_SPAN_DEGREES = 20;
 
 function getInitialRegion(coordinate: Coordinate | null, country: CountryCode): MapRegion {
   if (coordinate) return createRegion(coordinate, STREET_SPAN_DEGREES);
-  const { latitude: lat, longitude: lng } = COUNTRIES[country].center;
   const span = country === 'SG' ? SINGAPORE_SPAN_DEGREES : COUNTRY_SPAN_DEGREES;
-  return createRegion({ lat, lng }, span);
+  return createRegion(COUNTRIES[country].center, span);
 }
 
 /** A map with a draggable pin, and the same position as text. */

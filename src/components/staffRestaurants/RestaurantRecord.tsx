@@ -29,7 +29,7 @@ export function RestaurantRecord({
   restaurant,
   query,
 }: RestaurantRecordProps): ReactElement {
-  const status = getHalalStatus(restaurant, useNow(60_000));
+  const status = getHalalStatus(restaurant, useNow());
 
   return (
     <Screen

@@ -11,27 +11,13 @@ interface AddRowProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
-  disabled?: boolean;
-  'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A dashed button that appends an item to the list above it. */
-export function AddRow({
-  label,
-  onPress,
-  icon = 'add',
-  disabled,
-  'aria-label': accessibleName = label,
-  style,
-}: AddRowProps): ReactElement {
+export function AddRow({ label, onPress, icon = 'add', style }: AddRowProps): ReactElement {
   return (
-    <Touchable
-      aria-label={accessibleName}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={[styles.row, style]}
-    >
+    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.row, style]}>
       <Icon name={icon} />
       <Text align="center" style={styles.label}>
         {label}

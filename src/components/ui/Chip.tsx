@@ -18,7 +18,6 @@ interface ChipProps {
   dropdown?: boolean;
   /** Defaults to `checkbox` when `selected` is given without `dropdown`, else to `button`. */
   role?: 'button' | 'checkbox' | 'radio';
-  disabled?: boolean;
   'aria-label'?: string;
 }
 
@@ -31,7 +30,6 @@ export function Chip({
   removable = false,
   dropdown = false,
   role = selected === undefined || dropdown ? 'button' : 'checkbox',
-  disabled,
   'aria-label': accessibleName = label,
 }: ChipProps): ReactElement {
   const tone = selected ? 'inverse' : 'default';
@@ -42,7 +40,6 @@ export function Chip({
       role={role}
       aria-label={accessibleName}
       aria-checked={role === 'button' ? undefined : Boolean(selected)}
-      disabled={disabled}
       onPress={() => onPress()}
       style={styles.target}
     >

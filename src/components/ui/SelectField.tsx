@@ -11,7 +11,6 @@ import { Touchable } from './Touchable';
 
 interface SelectFieldProps {
   label: string;
-  hideLabel?: boolean;
   /** Display text of the current value. */
   value?: string;
   placeholder?: string;
@@ -24,7 +23,6 @@ interface SelectFieldProps {
 /** A form field that opens a picker: an OptionSheet, a date or a time. */
 export function SelectField({
   label,
-  hideLabel = false,
   value,
   placeholder = 'Choose',
   onPress,
@@ -36,7 +34,7 @@ export function SelectField({
 
   return (
     <View style={styles.field}>
-      {!hideLabel && <Text variant="captionStrong">{label}</Text>}
+      <Text variant="captionStrong">{label}</Text>
       <Touchable
         aria-label={`${label}, ${displayText}`}
         disabled={disabled}

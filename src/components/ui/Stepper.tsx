@@ -13,18 +13,10 @@ interface StepperProps {
   onChange: (value: number) => void;
   min?: number;
   max: number;
-  disabled?: boolean;
 }
 
 /** A pill that changes an integer by one, between `min` and `max`. */
-export function Stepper({
-  label,
-  value,
-  onChange,
-  min = 0,
-  max,
-  disabled = false,
-}: StepperProps): ReactElement {
+export function Stepper({ label, value, onChange, min = 0, max }: StepperProps): ReactElement {
   function changeValue(nextValue: number): void {
     onChange(nextValue);
     AccessibilityInfo.announceForAccessibility(`${label}, ${nextValue}`);
@@ -36,7 +28,7 @@ export function Stepper({
         variant="plain"
         icon="remove"
         label={`Decrease ${label}`}
-        disabled={disabled || value <= min}
+        disabled={value <= min}
         onPress={() => changeValue(value - 1)}
       />
       <Text variant="bodyStrong" align="center" style={styles.value}>
@@ -46,7 +38,7 @@ export function Stepper({
         variant="plain"
         icon="add"
         label={`Increase ${label}`}
-        disabled={disabled || value >= max}
+        disabled={value >= max}
         onPress={() => changeValue(value + 1)}
       />
     </View>

@@ -1,5 +1,5 @@
 import { useContext, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type Tint } from '@/theme';
 
@@ -18,18 +18,10 @@ interface TileProps {
   illustrations: readonly IllustrationName[];
   tint: Tint;
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A raised, captioned picture that opens a feature. */
-export function Tile({
-  title,
-  caption,
-  illustrations,
-  tint,
-  onPress,
-  style,
-}: TileProps): ReactElement {
+export function Tile({ title, caption, illustrations, tint, onPress }: TileProps): ReactElement {
   const isInButtonRow = useContext(IsInButtonRowContext);
   const isFeatured = illustrations.length > 1;
 
@@ -39,7 +31,7 @@ export function Tile({
       padded={false}
       aria-label={`${title}, ${caption}`}
       onPress={onPress}
-      style={[isInButtonRow && styles.column, style]}
+      style={isInButtonRow && styles.column}
     >
       <IllustrationPanel tint={tint} patterned style={{ height: isFeatured ? 104 : 78 }}>
         {illustrations.map((name) => (

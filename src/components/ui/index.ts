@@ -11,7 +11,6 @@ export { CodeField } from './CodeField';
 export { ConfirmationDialog } from './ConfirmationDialog';
 export { Divider } from './Divider';
 export { FieldError } from './FieldError';
-export type { ForegroundTone } from './foregroundColor';
 export { FormTextField } from './FormTextField';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -7,6 +7,7 @@ import type {
 } from '@tanstack/react-query-persist-client';
 
 import { hasErrorStatus } from '@/services/api/errors';
+import { MAX_STORED_CHARACTER_COUNT } from '@/stores/persistence';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -21,8 +22,6 @@ const CACHE_FORMAT_VERSION = '1';
 const MAX_QUERY_COUNT = 150;
 // A restored list refetches each of its pages in turn.
 const MAX_PAGE_COUNT = 5;
-// Android's AsyncStorage cannot read a row over 2 MB, and a character takes up to 3 bytes.
-const MAX_CHARACTER_COUNT = 600_000;
 
 /** Spread into a query's options to keep its data across restarts and sign-outs. */
 export const PUBLIC_PERSISTENCE = { meta: { persistence: 'public' }, gcTime: Infinity } as const;
@@ -67,7 +66,7 @@ export function serializeQueryCache(client: PersistedClient): string {
   let characterCount = 0;
   for (const query of candidates) {
     const queryLength = JSON.stringify(query).length;
-    if (characterCount + queryLength > MAX_CHARACTER_COUNT) continue;
+    if (characterCount + queryLength > MAX_STORED_CHARACTER_COUNT) continue;
     characterCount += queryLength;
     queries.push(query);
   }

@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { QueryBoundary } from '@/components/app/QueryBoundary';
 import { Text } from '@/components/ui';
 import { queryClient } from '@/services/api/queryClient';
-import { fetchCurrentUser } from '@/services/currentUser';
+import { fetchCurrentUser } from '@/services/account';
 
 import { createErrorReply } from '../../support/fakeNetwork';
 import { renderComponent } from '../../support/render';

@@ -8,7 +8,7 @@ import { useStaffRestaurant } from '@/hooks/useStaffRestaurants';
 
 const TITLE = 'Edit restaurant';
 
-export default function EditRestaurantScreen(): ReactElement {
+export default function EditRestaurantRoute(): ReactElement {
   return (
     <RoleGate requiredRole="staff" title={TITLE}>
       <RestaurantFormLoader />

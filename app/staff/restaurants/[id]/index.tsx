@@ -8,7 +8,7 @@ import { useStaffRestaurant } from '@/hooks/useStaffRestaurants';
 
 const TITLE = 'Restaurant';
 
-export default function StaffRestaurantScreen(): ReactElement {
+export default function StaffRestaurantRoute(): ReactElement {
   return (
     <RoleGate requiredRole="staff" title={TITLE}>
       <RestaurantRecordLoader />
