@@ -39,7 +39,7 @@ export function refetchProduct(barcode: string): Promise<Product> {
 }
 
 /** One product by its normalized barcode. It starts with the scan history's copy, if any. */
-export function useProduct(barcode: string): UseQueryResult<Product> {
+export function useProduct(barcode: string, staleTime?: number): UseQueryResult<Product> {
   const isHistoryHydrated = useIsHydrated(useScanHistoryStore);
 
   return useQuery({
@@ -47,6 +47,6 @@ export function useProduct(barcode: string): UseQueryResult<Product> {
     enabled: isHistoryHydrated,
     initialData: () => findProductSnapshot(barcode)?.product ?? undefined,
     initialDataUpdatedAt: () => findProductSnapshot(barcode)?.fetchedAt,
-    staleTime: ({ state }) => (state.dataUpdateCount > 0 ? RESPONSE_STALE_TIME_MS : 0),
+    staleTime: ({ state }) => staleTime ?? (state.dataUpdateCount > 0 ? RESPONSE_STALE_TIME_MS : 0),
   });
 }
