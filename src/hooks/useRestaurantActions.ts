@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { useAdapters } from '@/adapters/adapters';
 import { showConfirmationToast } from '@/components/ui';
-import type { Restaurant } from '@/services/restaurants';
 import type { RestaurantSnapshot } from '@/stores/restaurantCacheStore';
 import { MAX_SAVED_COUNT, useSavedRestaurantsStore } from '@/stores/savedRestaurantsStore';
 import { COUNTRIES } from '@/utils/countries';
+import { formatDate } from '@/utils/dates';
 import { getHalalStatus, HALAL_STATUS_APPEARANCES } from '@/utils/halalStatus';
 import { getDistinctLocalName } from '@/utils/restaurantSummary';
 
@@ -18,16 +18,18 @@ interface RestaurantActions {
   error: string | null;
 }
 
-function formatShareMessage(restaurant: Restaurant): string {
-  const { name, address, city, country } = restaurant;
+/** A shared message outlives the status, so it carries the date `fetchedAt`. */
+function formatShareMessage({ restaurant, fetchedAt }: RestaurantSnapshot): string {
+  const { name, address, city, country, certifier, wholeMenuHalal } = restaurant;
   const status = getHalalStatus(restaurant, Date.now());
   const { label } = HALAL_STATUS_APPEARANCES[status];
   return [
     name,
     getDistinctLocalName(restaurant),
-    status === 'muslim_friendly' ? `${label} (not certified Halal)` : label,
+    `${label} (${status === 'muslim_friendly' ? 'not certified Halal' : certifier})`,
+    wholeMenuHalal === false && 'Not every dish is Halal',
     address ?? city ?? COUNTRIES[country].name,
-    'Found on Dulang',
+    `From Dulang, ${formatDate(fetchedAt)}`,
   ]
     .filter(Boolean)
     .join('\n');
@@ -57,7 +59,7 @@ export function useRestaurantActions(snapshot: RestaurantSnapshot): RestaurantAc
     toggleSaved,
     shareRestaurant: () =>
       reportFailure(
-        externalApps.shareText(formatShareMessage(restaurant)),
+        externalApps.shareText(formatShareMessage(snapshot)),
         "We couldn't open the share sheet."
       ),
     callNumber: (phoneNumber) =>

@@ -35,8 +35,10 @@ import type { CountryCode } from '@/utils/countries';
 export const RESTAURANTS_QUERY_KEY = ['restaurants'] as const;
 
 const SEARCH_QUERY_KEY = [...RESTAURANTS_QUERY_KEY, 'search'];
+const MAP_QUERY_KEY = [...RESTAURANTS_QUERY_KEY, 'map'];
 const SEARCH_STALE_TIME_MS = 30_000;
 const CUISINES_STALE_TIME_MS = 60 * 60_000;
+const LISTED_STATUS_FIELDS = ['halalStatus', 'isArchived', 'acceptsPreOrders'] as const;
 
 export interface FetchedPage extends RestaurantPage {
   /** The query's own timestamp changes with each further page. */
@@ -61,6 +63,14 @@ function findSnapshot(queryClient: QueryClient, id: string): RestaurantSnapshot 
   );
 }
 
+/** Refetches the results and pins if their copy of `restaurant` has a superseded status. */
+function invalidateOutdatedResults(queryClient: QueryClient, restaurant: Restaurant): void {
+  const cached = findSnapshot(queryClient, restaurant.id)?.restaurant ?? restaurant;
+  if (LISTED_STATUS_FIELDS.every((field) => cached[field] === restaurant[field])) return;
+  void queryClient.invalidateQueries({ queryKey: SEARCH_QUERY_KEY });
+  void queryClient.invalidateQueries({ queryKey: MAP_QUERY_KEY });
+}
+
 /** One restaurant. It starts with a copy from a list or from the device, and refetches it. */
 export function useRestaurant(id: string, staleTime = 0): UseQueryResult<Restaurant> {
   const queryClient = useQueryClient();
@@ -70,7 +80,11 @@ export function useRestaurant(id: string, staleTime = 0): UseQueryResult<Restaur
 
   const query = useQuery({
     queryKey: [...RESTAURANTS_QUERY_KEY, 'detail', id],
-    queryFn: ({ signal }) => fetchRestaurant(id, signal),
+    queryFn: async ({ signal }) => {
+      const restaurant = await fetchRestaurant(id, signal);
+      invalidateOutdatedResults(queryClient, restaurant);
+      return restaurant;
+    },
     initialData: () => findSnapshot(queryClient, id)?.restaurant,
     initialDataUpdatedAt: () => findSnapshot(queryClient, id)?.fetchedAt,
     staleTime,
@@ -104,7 +118,7 @@ export function useMapMarkers(
   enabled: boolean
 ): UseQueryResult<Schemas['MapResponse']> {
   return useQuery({
-    queryKey: [...RESTAURANTS_QUERY_KEY, 'map', parameters],
+    queryKey: [...MAP_QUERY_KEY, parameters],
     queryFn: ({ signal }) => fetchMapMarkers(parameters, signal),
     placeholderData: keepPreviousData,
     enabled,

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HalalBadge } from '@/components/restaurants/HalalBadge';
-import { Banner, Button, ListGroup, ListRow } from '@/components/ui';
-import { useNow } from '@/hooks/useNow';
+import { HalalNotices } from '@/components/restaurants/HalalNotices';
+import { Button, ListGroup, ListRow } from '@/components/ui';
 import type { Restaurant } from '@/services/restaurants';
 import { SPACING } from '@/theme';
-import { getHalalStatus } from '@/utils/halalStatus';
 
 interface PickupDetailsProps {
   restaurant: Restaurant;
@@ -21,8 +20,6 @@ export function PickupDetails({
   pickupText,
   onChangeTime,
 }: PickupDetailsProps): ReactElement {
-  const halalStatus = getHalalStatus(restaurant, useNow(60_000));
-
   return (
     <>
       <ListGroup>
@@ -51,16 +48,7 @@ export function PickupDetails({
           }
         />
       </ListGroup>
-      {halalStatus === 'certificate_expired' && (
-        <Banner
-          tone="warning"
-          title="This restaurant's Halal certificate has expired."
-          message="We have no record of a renewal. Ask the restaurant before you order."
-        />
-      )}
-      {halalStatus === 'muslim_friendly' && (
-        <Banner tone="info" message="This restaurant is Muslim-friendly, not certified Halal." />
-      )}
+      <HalalNotices restaurant={restaurant} />
     </>
   );
 }

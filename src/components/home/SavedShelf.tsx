@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { SavedRestaurantCard } from '@/components/restaurants/SavedRestaurantCard';
+import { SavedResultsBanner } from '@/components/restaurants/SavedResultsBanner';
 import { ListGroup, ListRow, SectionHeader, Shelf } from '@/components/ui';
 import { usePosition } from '@/hooks/usePosition';
 import { useSavedRestaurantsStore } from '@/stores/savedRestaurantsStore';
@@ -25,11 +26,13 @@ export function SavedShelf(): ReactElement {
       </ListGroup>
     );
   }
+  const snapshots = saved.slice(0, MAX_CARD_COUNT);
   return (
     <>
       <SectionHeader title="Saved" action={{ label: 'See all saved', onPress: openSaved }} />
+      <SavedResultsBanner subject="Showing details" snapshots={snapshots} />
       <Shelf>
-        {saved.slice(0, MAX_CARD_COUNT).map(({ restaurant }) => (
+        {snapshots.map(({ restaurant }) => (
           <View key={restaurant.id} style={{ width: cardWidth }}>
             <SavedRestaurantCard restaurant={restaurant} position={position} />
           </View>

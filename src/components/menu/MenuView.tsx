@@ -11,6 +11,7 @@ import { OrderingPausedBanner } from '@/components/menu/OrderingPausedBanner';
 import { PickupTimePicker } from '@/components/menu/PickupTimePicker';
 import { PaymentsUnavailableBanner } from '@/components/payments/PaymentsUnavailableBanner';
 import { HalalBadge } from '@/components/restaurants/HalalBadge';
+import { HalalNotices } from '@/components/restaurants/HalalNotices';
 import { Button, ConfirmationDialog, Screen, SectionHeader, Text } from '@/components/ui';
 import { useMenuCart } from '@/hooks/useMenuCart';
 import type { Menu, MenuItem, PickupSlots } from '@/services/menus';
@@ -50,6 +51,7 @@ export function MenuView({
         )}
         <HalalBadge restaurant={restaurant} />
       </View>
+      <HalalNotices restaurant={restaurant} />
       {!arePaymentsAvailable && <PaymentsUnavailableBanner />}
       {!restaurant.acceptsPreOrders && <OrderingPausedBanner />}
       {canOrder && (

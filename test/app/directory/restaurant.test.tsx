@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Restaurant } from '@/services/restaurants';
+import { formatDate } from '@/utils/dates';
 
 import { createErrorReply } from '../../support/fakeNetwork';
 import { advanceTime } from '../../support/render';
@@ -95,15 +96,22 @@ test('a call that cannot be started is reported inline', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent("This device can't make calls.");
 });
 
-test('the shared text states the Halal status', async () => {
+test('the shared text states the Halal status, its limits and its date', async () => {
   const app = await openRestaurant({
     halalStatus: 'certificate_expired',
     certExpiry: '2020-01-01',
+    wholeMenuHalal: false,
   });
   await pressControl(app, 'button', 'Share');
 
   expect(app.adapters.externalApps.shareText).toHaveBeenCalledWith(
-    'Nasi Lemak Daun Pandan\nCertificate expired\n12 Example Street\nFound on Dulang'
+    [
+      'Nasi Lemak Daun Pandan',
+      'Certificate expired (MUIS)',
+      'Not every dish is Halal',
+      '12 Example Street',
+      `From Dulang, ${formatDate(Date.now())}`,
+    ].join('\n')
   );
 });
 

@@ -159,3 +159,18 @@ describe('location', () => {
     expect(Number(getLastSearch(app)!.radius)).toBeCloseTo(8.047);
   });
 });
+
+test('the list shows a status correction that the detail has fetched', async () => {
+  const app = await openSearch();
+  const corrected = { ...SATAY, id: NASI_LEMAK.id, name: NASI_LEMAK.name };
+  app.network.setReplies({
+    'GET /restaurants': buildRestaurantPage([corrected]),
+    'GET /restaurants/nasi': corrected,
+  });
+  await pressControl(app, 'button', /Nasi Lemak/);
+  await advanceTime(100);
+  await pressControl(app, 'button', 'Back');
+
+  const card = await screen.findByRole('button', { name: /Nasi Lemak/ });
+  expect(card).toHaveTextContent(/Muslim-friendly/);
+});

@@ -104,3 +104,9 @@ test('signing out empties the cart', async () => {
 
   expect(screen.queryByRole('button', { name: /^View cart/ })).toBeNull();
 });
+
+test('a menu that is only partly Halal says so above its dishes', async () => {
+  await renderMenu({ [MENU_ROUTE]: buildMenu(undefined, { wholeMenuHalal: false }) });
+
+  expect(await screen.findByText('Not every dish is Halal.')).toBeOnTheScreen();
+});
