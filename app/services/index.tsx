@@ -4,9 +4,11 @@ import type { ReactElement } from 'react';
 import { QueryBoundary } from '@/components/app/QueryBoundary';
 import { ServiceCard } from '@/components/offerings/ServiceCard';
 import { ServiceSteps } from '@/components/offerings/ServiceSteps';
+import { ActiveRegistrations } from '@/components/registrations/ActiveRegistrations';
 import { IconButton, ListSkeleton, Screen, StateView, Text } from '@/components/ui';
 import { useServiceOfferings } from '@/hooks/useServiceOfferings';
 import type { Offering } from '@/services/offerings';
+import { useCurrentUser } from '@/stores/sessionStore';
 import { getOfferingsOfType, SERVICE_TYPES } from '@/utils/offerings';
 
 function renderServices(offerings: Offering[]): ReactElement {
@@ -38,6 +40,7 @@ function renderServices(offerings: Offering[]): ReactElement {
 
 export default function ServicesRoute(): ReactElement {
   const query = useServiceOfferings();
+  const isSignedIn = useCurrentUser() !== null;
 
   return (
     <Screen
@@ -52,6 +55,7 @@ export default function ServicesRoute(): ReactElement {
         />
       }
     >
+      {isSignedIn && <ActiveRegistrations />}
       <QueryBoundary query={query} skeleton={<ListSkeleton count={3} thumbnailSize={96} />}>
         {renderServices}
       </QueryBoundary>

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createPage } from '../../support/fakeNetwork';
-import { buildOffering, buildUpcomingQurban } from '../../support/registrations';
+import { buildOffering, buildRegistration, buildUpcomingQurban } from '../../support/registrations';
 import { renderApp } from '../../support/render';
+import { buildUser } from '../../support/users';
 
 function renderServices(...offerings: object[]) {
   return renderApp('/services', { replies: { 'GET /offerings': createPage(offerings) } });
@@ -49,4 +50,21 @@ test('without offerings the screen is empty', async () => {
   await renderServices();
 
   expect(await screen.findByText('No services on offer yet')).toBeOnTheScreen();
+});
+
+test('an active registration is listed before another can be started', async () => {
+  const registrations = [
+    buildRegistration('refunded', { id: 'registration-2', onBehalfOf: ['Maryam'] }),
+    buildRegistration('pending_payment', { onBehalfOf: ['Yusuf'] }),
+  ];
+  await renderApp('/services', {
+    user: buildUser(),
+    replies: {
+      'GET /offerings': createPage([buildOffering()]),
+      'GET /registrations': createPage(registrations),
+    },
+  });
+
+  expect(await screen.findByRole('button', { name: /Yusuf/ })).toBeOnTheScreen();
+  expect(screen.queryByText('Maryam')).toBeNull();
 });
