@@ -46,6 +46,11 @@ function DeletionSummary({ notices }: DeletionPreview): ReactElement {
           subtitle="For accounting, with nothing that identifies you"
         />
         <ListRow icon="barcode-outline" title="Product facts that our team has reviewed" />
+        <ListRow
+          icon="phone-portrait-outline"
+          title="Scan history and saved restaurants"
+          subtitle="Only on this phone, where you can clear them"
+        />
       </ListGroup>
     </>
   );

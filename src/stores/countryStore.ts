@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import { createPersistOptions } from '@/stores/persistence';
-import { useSessionStore } from '@/stores/sessionStore';
+import { selectSessionOwner, useSessionStore } from '@/stores/sessionStore';
 import type { CountryCode } from '@/utils/countries';
 
 interface CountryState {
@@ -22,9 +22,12 @@ export const useCountryStore = create<CountryState>()(
   )
 );
 
-// An earlier pick would otherwise make a change of the profile's country appear to do nothing.
-useSessionStore.subscribe(({ user }, { user: previousUser }) => {
-  if (user && user.id === previousUser?.id && user.defaultCountry !== previousUser.defaultCountry) {
+// An earlier pick would otherwise hide a new default country, or that of the next user.
+useSessionStore.subscribe((state, previousState) => {
+  const owner = selectSessionOwner(state);
+  const previousOwner = selectSessionOwner(previousState);
+  if (!previousOwner) return;
+  if (owner?.id !== previousOwner.id || owner.defaultCountry !== previousOwner.defaultCountry) {
     useCountryStore.setState({ pickedCountry: null });
   }
 });

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { CountrySheet } from '@/components/restaurants/CountrySheet';
 import { FieldError, ListRow } from '@/components/ui';
 import { useUpdateProfile } from '@/hooks/useAccount';
+import { useCountry } from '@/hooks/useCountry';
 import { getErrorMessage } from '@/services/api/errors';
 import type { User } from '@/stores/sessionStore';
 import { COUNTRIES } from '@/utils/countries';
@@ -13,6 +14,7 @@ interface DefaultCountryRowProps {
 
 export function DefaultCountryRow({ user }: DefaultCountryRowProps): ReactElement {
   const updateProfile = useUpdateProfile();
+  const { pickCountry } = useCountry();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { defaultCountry } = updateProfile.isPending ? updateProfile.variables : user;
 
@@ -30,7 +32,12 @@ export function DefaultCountryRow({ user }: DefaultCountryRowProps): ReactElemen
         visible={isSheetVisible}
         title="Default country"
         value={defaultCountry}
-        onChange={(country) => updateProfile.mutate({ defaultCountry: country })}
+        onChange={(country) =>
+          updateProfile.mutate(
+            { defaultCountry: country },
+            { onSuccess: () => pickCountry(country) }
+          )
+        }
         onClose={() => setIsSheetVisible(false)}
       />
     </>

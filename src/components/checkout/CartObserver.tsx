@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { showConfirmationToast } from '@/components/ui';
 import { ORDERS_QUERY_KEY } from '@/hooks/useOrders';
 import { getPaymentStatus, usePurchase } from '@/hooks/usePayment';
+import { ApiError } from '@/services/api/errors';
 import { useCartStore } from '@/stores/cartStore';
 import {
   selectSessionOwner,
@@ -24,10 +25,16 @@ export function CartObserver(): null {
   const queryClient = useQueryClient();
   const isSignedIn = useCurrentUser() !== null;
   const orderId = useCartStore((state) => state.submission?.orderId);
-  const { data: order } = usePurchase('order', isSignedIn ? orderId : undefined);
+  const { data: order, error } = usePurchase('order', isSignedIn ? orderId : undefined);
   const isPaid = getPaymentStatus(order) === 'paid';
+  const isOtherUsersCart = error instanceof ApiError && error.code === 'purchase_not_found';
 
   useEffect(() => useSessionStore.subscribe(handleSessionChange), []);
+
+  // After a 401 and a restart, the session store no longer knows whose cart this is.
+  useEffect(() => {
+    if (isOtherUsersCart) useCartStore.getState().reset();
+  }, [isOtherUsersCart]);
 
   useEffect(() => {
     if (!isPaid) return;

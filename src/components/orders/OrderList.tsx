@@ -7,9 +7,12 @@ import { Screen, StateView, UnderlineTabs } from '@/components/ui';
 import { flattenPages } from '@/hooks/useCursorQuery';
 import { useOrderPages } from '@/hooks/useOrders';
 import type { OrderGroup } from '@/services/orders';
+import { useCountryStore } from '@/stores/countryStore';
 import { useSearchStore } from '@/stores/searchStore';
+import { PRE_ORDER_COUNTRY_CODE } from '@/utils/countries';
 
 function showPartners(): void {
+  useCountryStore.setState({ pickedCountry: PRE_ORDER_COUNTRY_CODE });
   useSearchStore.getState().startSearch({ filters: { acceptsPreOrders: true } });
   router.dismissTo('/search');
 }

@@ -41,4 +41,6 @@ export function clearUserQueries(): void {
   queryClient.getMutationCache().clear();
   // Unlike removeQueries, a reset also empties the screens that are showing the data.
   void queryClient.resetQueries({ predicate: (query) => query.meta?.persistence !== 'public' });
+  // A reset restores `initialData`, which for an order holds its pickup code.
+  queryClient.removeQueries({ predicate: (query) => query.meta?.persistence === 'user' });
 }

@@ -1,9 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { useSavedRestaurantsStore } from '@/stores/savedRestaurantsStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { buildUser } from '../../support/users';
-import { createLocatedAdapters, getLastSearch, pressControl, renderDirectory } from './support';
+import {
+  createLocatedAdapters,
+  getLastSearch,
+  NASI_LEMAK,
+  pressControl,
+  renderDirectory,
+} from './support';
 
 const NEAR_JAPAN = { 'GET /restaurants/nearest-country': { country: 'JP' } };
 
@@ -70,4 +77,35 @@ test("changing the profile's country replaces an earlier pick", async () => {
   await act(async () => useSessionStore.getState().updateUser({ ...user, defaultCountry: 'AU' }));
 
   await expectCountry('Australia');
+});
+
+test('choosing the same default country again replaces an earlier pick', async () => {
+  const user = buildUser({ defaultCountry: 'VN' });
+  const app = await renderDirectory('/', { user, replies: { 'PATCH /me': user } });
+  await pressControl(app, 'button', 'Country: Vietnam');
+  await pressControl(app, 'radio', 'China');
+  const restartedApp = await app.restart('/account');
+  await pressControl(restartedApp, 'button', /Default country/);
+  await pressControl(restartedApp, 'radio', 'Vietnam');
+  await restartedApp.restart('/');
+
+  await expectCountry('Vietnam');
+});
+
+test("one user's pick does not hide the next user's default country", async () => {
+  const app = await renderDirectory('/', { user: buildUser() });
+  await pressControl(app, 'button', 'Country: Singapore');
+  await pressControl(app, 'radio', 'China');
+  const user = buildUser({ id: 'user-2', defaultCountry: 'AU' });
+  await act(async () => useSessionStore.getState().startSession({ token: 'token-2', user }));
+
+  await expectCountry('Australia');
+});
+
+test('offline, the saved restaurants carry the date of their details', async () => {
+  const fetchedAt = Date.parse('2020-03-10T12:00:00Z');
+  useSavedRestaurantsStore.getState().saveRestaurant({ restaurant: NASI_LEMAK, fetchedAt });
+  await renderDirectory('/', { isOnline: false });
+
+  expect(await screen.findByText(/Showing details saved on 10 Mar 2020/)).toBeOnTheScreen();
 });

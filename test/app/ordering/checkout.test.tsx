@@ -221,3 +221,20 @@ test('checkout is disabled offline', async () => {
   expect(screen.getByText("You're offline.")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Continue to payment/ })).toBeDisabled();
 });
+
+test('a menu that is only partly Halal is stated', async () => {
+  await renderCheckout({ [MENU_ROUTE]: buildMenu(undefined, { wholeMenuHalal: false }) });
+
+  expect(await screen.findByText('Not every dish is Halal.')).toBeOnTheScreen();
+});
+
+test('a saved cart whose order belongs to another account is emptied', async () => {
+  const app = await renderCheckout();
+  await pay(app, DECLINED);
+  const notFound = createErrorReply(404, 'Not found', 'purchase_not_found');
+  await app.restart('/checkout', {
+    replies: { ...buildMenuReplies(), 'GET /orders/order-1': notFound },
+  });
+
+  expect(await screen.findByText('Your cart is empty')).toBeOnTheScreen();
+});

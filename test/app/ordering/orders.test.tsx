@@ -1,8 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ActiveOrderCard } from '@/components/orders/ActiveOrderCard';
 import type { Order } from '@/services/orders';
 import { useCartStore } from '@/stores/cartStore';
+import { useCountryStore } from '@/stores/countryStore';
+import { useSessionStore } from '@/stores/sessionStore';
 
 import { changeAppState } from '../../support/changeAppState';
 import { createErrorReply, createPage, type RecordedRequest } from '../../support/fakeNetwork';
@@ -16,6 +19,7 @@ import {
 } from '../../support/menus';
 import { buildOrder, buildPaymentSummary, buildRefund, TEST_INTENT } from '../../support/orders';
 import { advanceTime, renderApp, renderComponent } from '../../support/render';
+import { buildRestaurantPage } from '../../support/restaurants';
 import { buildUser } from '../../support/users';
 import { pressButton } from './pressButton';
 
@@ -154,6 +158,33 @@ describe('Orders', () => {
     await pressButton(await app.restart('/orders', { isOnline: false }), /Nasi Lemak Daun/);
 
     expect(await screen.findByText('048 213')).toBeOnTheScreen();
+  });
+
+  test('signing out removes an opened order from the device', async () => {
+    const app = await renderApp('/orders', buildListOptions({ active: [buildOrder()] }));
+    app.network.setReplies({ [ORDER_ROUTE]: buildOrder() });
+    await pressButton(app, /Nasi Lemak Daun/);
+    await screen.findByText('048 213');
+    const refusal = createErrorReply(401);
+    app.network.setReplies({ 'GET /orders': refusal, [ORDER_ROUTE]: refusal });
+    await act(async () => useSessionStore.getState().endSession());
+    await advanceTime(3000);
+
+    expect(await AsyncStorage.getItem('dulang.queryCache')).not.toContain('048213');
+  });
+
+  test('Find a restaurant searches Singapore whichever country was picked', async () => {
+    useCountryStore.setState({ pickedCountry: 'JP' });
+    const app = await renderApp('/orders', buildListOptions({}));
+    app.network.setReplies({
+      'GET /restaurants': buildRestaurantPage([]),
+      'GET /restaurants/cuisines': { items: [] },
+    });
+    await pressButton(app, 'Find a restaurant');
+    await advanceTime(100);
+
+    const { query } = app.network.getRequests('GET /restaurants').at(-1)!;
+    expect(query).toMatchObject({ country: 'SG', acceptsPreOrders: 'true' });
   });
 });
 
