@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { SignInPrompt } from '@/components/app/SignInPrompt';
@@ -20,7 +21,14 @@ export function QueryErrorView({ error, onRetry }: QueryErrorViewProps): ReactEl
   }
   if (hasErrorStatus(error, 401)) return <SignInPrompt />;
   if (hasErrorStatus(error, 404)) {
-    return <StateView illustration="magnifier" title="Not found" message={error.message} />;
+    return (
+      <StateView
+        illustration="magnifier"
+        title="Not found"
+        message={error.message}
+        action={{ label: 'Go back', onPress: () => router.back() }}
+      />
+    );
   }
   return (
     <StateView

@@ -67,6 +67,7 @@ export function MenuItemRow({
         </View>
       }
       trailing={renderControl()}
+      compactTrailing={line.qty === 0}
       chevron={false}
       onPress={canOpen ? onOpen : undefined}
     >

@@ -1,8 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ErrorBanner } from '@/components/app/ErrorBanner';
 import { Banner, Chip, ChipRow, Skeleton, Text } from '@/components/ui';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { PickupSlots } from '@/services/menus';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme';
@@ -13,7 +15,7 @@ interface PickupTimePickerProps {
   /** Null selects the earliest slot. */
   value: string | null;
   onChange: (pickupAt: string) => void;
-  /** Wraps onto more lines instead of scrolling. */
+  /** Lays the slots out in columns instead of scrolling. */
   wrap?: boolean;
 }
 
@@ -25,6 +27,8 @@ export function PickupTimePicker({
   wrap,
 }: PickupTimePickerProps): ReactElement {
   const isOnline = useIsOnline();
+  // Two or three equal columns, less the gaps between them.
+  const columnWidth = useIsNarrowLayout() ? '48%' : '31.5%';
 
   if (!isOnline) return <Text tone="secondary">Connect to see pickup times.</Text>;
   if (!query.data) {
@@ -56,13 +60,14 @@ export function PickupTimePicker({
       )}
       <ChipRow wrap={wrap}>
         {slots.map((slot) => (
-          <Chip
-            key={slot}
-            role="radio"
-            label={formatTime(slot, utcOffsetMinutes)}
-            selected={slot === (value ?? slots[0])}
-            onPress={() => onChange(slot)}
-          />
+          <View key={slot} style={wrap && { minWidth: columnWidth }}>
+            <Chip
+              role="radio"
+              label={formatTime(slot, utcOffsetMinutes)}
+              selected={slot === (value ?? slots[0])}
+              onPress={() => onChange(slot)}
+            />
+          </View>
         ))}
       </ChipRow>
     </>

@@ -75,5 +75,5 @@ export function MenuItemList({
 
 const styles = StyleSheet.create({
   category: { gap: SPACING.sm },
-  availability: { alignItems: 'center' },
+  availability: { alignItems: 'center', paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });

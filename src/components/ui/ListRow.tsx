@@ -23,6 +23,8 @@ interface ListRowProps {
   accessory?: ReactNode;
   /** Content at the end. It is outside the pressable area, so it may be a control. */
   trailing?: ReactNode;
+  /** Keeps a `trailing` about as wide as an IconButton beside the text on a small phone. */
+  compactTrailing?: boolean;
   onPress?: () => void;
   /** Defaults to true for a row that navigates. */
   chevron?: boolean;
@@ -52,6 +54,7 @@ export function ListRow({
   leading,
   accessory,
   trailing,
+  compactTrailing = false,
   onPress,
   destructive = false,
   selected,
@@ -65,8 +68,10 @@ export function ListRow({
   const variant: TextVariant = strong || selected ? 'bodyStrong' : 'body';
   const { width, fontScale } = useWindowDimensions();
   const isValueStacked = width / fontScale < MIN_WIDTH_FOR_VALUE;
-  const isTrailingStacked =
-    Boolean(leading) && width / fontScale < MIN_WIDTH_FOR_LEADING_AND_TRAILING;
+  const minWidthForTrailing = compactTrailing
+    ? MIN_WIDTH_FOR_VALUE
+    : MIN_WIDTH_FOR_LEADING_AND_TRAILING;
+  const isTrailingStacked = Boolean(leading) && width / fontScale < minWidthForTrailing;
   const contentStyle = [styles.content, !isTrailingStacked && styles.flexible];
   const valueText = value !== undefined && (
     <Text

@@ -100,6 +100,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_GUTTER,
     paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: COLORS.divider,
     backgroundColor: COLORS.background,
   },
 });

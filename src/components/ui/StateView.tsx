@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { OUTLINE, RADII, SPACING, type Tint } from '@/theme';
 
@@ -28,6 +28,9 @@ interface StateViewProps extends Partial<StateContent> {
   /** Extra content between the message and the actions. */
   children?: ReactNode;
 }
+
+// In a shorter window the large illustration pushes the action off the screen.
+const MIN_HEIGHT_FOR_LARGE_ILLUSTRATION = 640;
 
 const DEFAULT_CONTENT: Record<StateKind, StateContent> = {
   empty: { title: 'Nothing here yet', illustration: 'plate', tint: 'yellow' },
@@ -63,7 +66,8 @@ export function StateView({
   compact = false,
   children,
 }: StateViewProps): ReactElement {
-  const diameter = compact ? 84 : 140;
+  const { height, fontScale } = useWindowDimensions();
+  const diameter = compact || height / fontScale < MIN_HEIGHT_FOR_LARGE_ILLUSTRATION ? 84 : 140;
 
   return (
     <View style={[styles.container, !compact && styles.fullSize]}>
