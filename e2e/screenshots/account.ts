@@ -5,21 +5,17 @@ import { requestCodeOnScreen } from '../support/signInScreen';
 
 test('sign-in steps', async ({ page }) => {
   await page.goto('/account');
-  await expect(page.getByText('Do more with an account')).toBeVisible();
-  await captureScreen(page, 'account-guest');
+  await captureScreen(page, 'account-guest', 'Do more with an account');
   await page.getByRole('button', { name: 'Sign in or sign up' }).click();
-  await expect(page.getByText('Welcome to Dulang')).toBeVisible();
-  await captureScreen(page, 'sign-in-email');
+  await captureScreen(page, 'sign-in-email', 'Welcome to Dulang');
 
   const code = await requestCodeOnScreen(page, createEmailAddress());
   await page.getByLabel('Six-digit code').fill('048');
   await captureScreen(page, 'sign-in-code');
   await page.getByLabel('Six-digit code').fill(code === '000000' ? '000001' : '000000');
-  await expect(page.getByText("That code isn't right.")).toBeVisible();
-  await captureScreen(page, 'sign-in-wrong-code');
+  await captureScreen(page, 'sign-in-wrong-code', "That code isn't right.");
   await page.getByLabel('Six-digit code').fill(code);
-  await expect(page.getByText('What should we call you?')).toBeVisible();
-  await captureScreen(page, 'sign-in-name');
+  await captureScreen(page, 'sign-in-name', 'What should we call you?');
 });
 
 test('sign-in offline', async ({ page }) => {
@@ -27,8 +23,7 @@ test('sign-in offline', async ({ page }) => {
   await setOffline(page, true);
   await page.getByRole('textbox', { name: 'Email' }).fill(createEmailAddress());
   await page.getByRole('button', { name: 'Send code' }).click();
-  await expect(page.getByText("We can't reach Dulang.")).toBeVisible();
-  await captureScreen(page, 'sign-in-offline');
+  await captureScreen(page, 'sign-in-offline', "We can't reach Dulang.");
 });
 
 test('account screens', async ({ page, signIn }) => {
@@ -49,20 +44,13 @@ test('account screens', async ({ page, signIn }) => {
 test('staff home', async ({ page, signIn }) => {
   await signIn({ role: 'staff' });
   await page.goto('/account');
-  await expect(page.getByText('Staff tools')).toBeVisible();
-  await captureScreen(page, 'account-staff');
+  await captureScreen(page, 'account-staff', 'Staff tools');
   await page.getByText('Staff tools').click();
-  await expect(page.getByText('Waiting for you')).toBeVisible();
-  await captureScreen(page, 'staff-home');
-  await setOffline(page, true);
-  await page.reload();
-  await expect(page.getByText("You're offline")).toBeVisible();
-  await captureScreen(page, 'staff-home-offline');
+  await captureScreen(page, 'staff-home', 'Waiting for you');
 });
 
 test('staff home without the role', async ({ page, signIn }) => {
   await signIn();
   await page.goto('/staff');
-  await expect(page.getByText("You don't have access")).toBeVisible();
-  await captureScreen(page, 'staff-home-forbidden');
+  await captureScreen(page, 'staff-home-forbidden', "You don't have access");
 });

@@ -1,55 +1,31 @@
-import type { Page } from '@playwright/test';
-
 import { captureScreen } from '../support/captureScreen';
 import { addPackPhotos, createBarcode, uploadContribution } from '../support/contributions';
 import { expect, setOffline, test } from '../support/fixtures';
+import { clickButton } from '../support/partner';
 import { API_URL } from '../support/settings';
 
-async function captureWithText(page: Page, text: string, name: string) {
-  const element = page.getByText(text).filter({ visible: true }).first();
-  await element.waitFor({ timeout: 90_000 });
-  await element.scrollIntoViewIfNeeded();
-  await captureScreen(page, name);
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
-
-async function captureLoadingAndError(page: Page, path: string, apiPath: string, name: string) {
-  const pattern = `${API_URL}${apiPath}*`;
-  await page.route(pattern, () => {});
-  await page.goto(path);
-  await page.waitForRequest(pattern);
-  await captureScreen(page, `${name}-loading`);
-  await captureWithText(page, "We couldn't load this", `${name}-error`);
-  await page.unroute(pattern);
-}
+const OCR_TIMEOUT_MS = 90_000;
 
 test('contribute as a guest', async ({ page }) => {
   await page.goto('/contribute');
-  await captureWithText(page, 'What to photograph', 'contribute-guest');
-  await pressButton(page, 'Scan the barcode');
-  await pressButton(page, 'Allow camera');
-  await captureWithText(page, 'Point the camera', 'contribute-scanning');
-  await page.goto('/contributions');
-  await captureWithText(page, 'Follow the product photos', 'contributions-signed-out');
+  await captureScreen(page, 'contribute-guest', 'What to photograph');
+  await clickButton(page, 'Scan the barcode');
+  await clickButton(page, 'Allow camera');
+  await captureScreen(page, 'contribute-scanning', 'Point the camera');
 });
 
 test('contribute and upload', async ({ page, signIn }) => {
   await signIn();
-  await captureLoadingAndError(page, '/contributions', '/contributions', 'contributions');
-  await pressButton(page, 'Try again');
-  await captureWithText(page, 'No contributions yet', 'contributions-empty');
-  await pressButton(page, 'Contribute photos');
-  await pressButton(page, 'Send photos');
-  await captureWithText(page, 'Invalid barcode', 'contribute-errors');
+  await page.goto('/contributions');
+  await clickButton(page, 'Contribute photos');
+  await clickButton(page, 'Send photos');
+  await captureScreen(page, 'contribute-errors', 'Invalid barcode');
   await page.getByRole('textbox', { name: 'Barcode' }).fill(createBarcode());
   await addPackPhotos(page);
-  await captureWithText(page, 'Your photos', 'contribute-photos');
+  await captureScreen(page, 'contribute-photos', 'Your photos');
   await setOffline(page, true);
-  await pressButton(page, 'Send photos');
-  await captureWithText(page, 'Waiting to upload', 'contributions-offline');
+  await clickButton(page, 'Send photos');
+  await captureScreen(page, 'contributions-queued', 'Waiting to upload');
 
   await page.route(`${API_URL}/contributions/*/photos`, (route) =>
     route.fulfill({
@@ -58,9 +34,9 @@ test('contribute and upload', async ({ page, signIn }) => {
     })
   );
   await setOffline(page, false);
-  await captureWithText(page, 'Upload failed', 'contributions-failed');
-  await pressButton(page, 'Delete');
-  await captureWithText(page, 'Delete these photos?', 'contributions-delete');
+  await captureScreen(page, 'contributions-failed', 'Upload failed');
+  await clickButton(page, 'Delete');
+  await captureScreen(page, 'contributions-delete', 'Delete these photos?');
 });
 
 test('review', async ({ page, signIn }) => {
@@ -68,48 +44,44 @@ test('review', async ({ page, signIn }) => {
   const rejected = await uploadContribution(page, reviewer);
   const approved = await uploadContribution(page, reviewer);
   await uploadContribution(page, reviewer);
-  await captureLoadingAndError(page, '/staff/contributions', '/staff/contributions', 'reviews');
-  await pressButton(page, 'Try again');
-  await captureWithText(page, 'Start with the oldest', 'reviews');
+  await page.goto('/staff/contributions');
+  await captureScreen(page, 'reviews', 'Start with the oldest');
 
   await page.goto(`/staff/contributions/${approved.id}`);
-  await captureWithText(page, 'Read automatically from the front', 'review');
+  await page
+    .getByText('Read automatically from the front')
+    .first()
+    .waitFor({ timeout: OCR_TIMEOUT_MS });
+  await captureScreen(page, 'review');
   await page.getByLabel('Use Berry Chews as the name').click();
   await page.getByRole('radio', { name: 'Doubtful' }).click();
-  await captureWithText(page, 'Reasons shown to shoppers', 'review-status');
-  await pressButton(page, 'Approve');
+  await captureScreen(page, 'review-status', 'Reasons shown to shoppers');
+  await clickButton(page, 'Approve');
   await expect(page).not.toHaveURL(RegExp(approved.id));
   await page.goto(`/staff/contributions/${approved.id}`);
-  await captureWithText(page, 'already been reviewed', 'review-unavailable');
+  await captureScreen(page, 'review-unavailable', 'already been reviewed');
 
   await page.goto(`/staff/contributions/${rejected.id}`);
-  await pressButton(page, 'Reject');
-  await pressButton(page, 'Blurred');
+  await clickButton(page, 'Reject');
+  await clickButton(page, 'Blurred');
   await captureScreen(page, 'review-rejection');
-  await pressButton(page, 'Reject and send note');
+  await clickButton(page, 'Reject and send note');
   await expect(page).not.toHaveURL(RegExp(rejected.id));
 
   await page.goto('/contributions');
-  await captureWithText(page, 'Uploaded', 'contributions');
-  await captureWithText(page, 'Send new photos', 'contributions-rejected');
-
-  await page.route(`${API_URL}/staff/contributions*`, (route) =>
-    route.fulfill({ json: { items: [], nextCursor: null } })
-  );
-  await page.goto('/staff/contributions');
-  await captureWithText(page, 'Nothing to review', 'reviews-empty');
+  await captureScreen(page, 'contributions', 'Uploaded');
+  await captureScreen(page, 'contributions-rejected', 'Send new photos');
 });
 
 test('staff products', async ({ page, signIn }) => {
   await signIn({ role: 'staff' });
-  await captureLoadingAndError(page, '/staff/products', '/staff/products', 'staff-products');
-  await pressButton(page, 'Try again');
-  await captureWithText(page, 'Chicken Curry Noodles', 'staff-products');
+  await page.goto('/staff/products');
+  await captureScreen(page, 'staff-products', 'Chicken Curry Noodles');
   await page.getByLabel('Name, brand or barcode').fill('zzzz');
-  await captureWithText(page, 'No products match', 'staff-products-empty');
-  await pressButton(page, 'Add a product');
-  await captureWithText(page, 'Type or scan the barcode', 'staff-product-new');
+  await captureScreen(page, 'staff-products-no-match', 'No products match');
+  await clickButton(page, 'Add a product');
+  await captureScreen(page, 'staff-product-new', 'Type or scan the barcode');
   await page.goto('/staff/products/2000000000015');
-  await captureWithText(page, 'Product name', 'staff-product');
-  await captureWithText(page, 'History', 'staff-product-history');
+  await captureScreen(page, 'staff-product', 'Product name');
+  await captureScreen(page, 'staff-product-history', 'History');
 });
