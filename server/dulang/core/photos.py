@@ -12,10 +12,10 @@ from dulang.core.errors import InvalidInputError, PayloadTooLargeError
 
 MAX_PHOTO_BYTES = 1_500_000
 MAX_PHOTO_EDGE = 1600
-MAX_PHOTO_PIXEL_COUNT = 13_000_000
+MAX_PHOTO_PIXEL_COUNT = 4_200_000
 JPEG_QUALITY = 85
 
-# A decoded photo takes up to 52 MB, so the thread count bounds the process's memory.
+# Decoding takes up to 16 bytes a pixel, so the thread count bounds the process's memory.
 decoding_executor = ThreadPoolExecutor(max_workers=1)
 
 

@@ -13,11 +13,13 @@ from dulang.registrations.schemas import RegistrationFilter
 from dulang.tabular.writer import CSV_ENCODING, CsvWriter
 
 COLUMNS = ["number", "service", "animal", "shares", "names", "intention", "consent_bandung"]
+# Bounds the rows in memory, and the time for which other requests wait.
+FETCH_ROW_COUNT = 500
 
 
 async def export_farm_list(session: AsyncSession, *, filters: RegistrationFilter) -> bytes:
     """Return the matching registrations as CSV. Unpaid and cancelled ones are never included."""
-    rows = await session.execute(
+    result = await session.stream(
         select(
             Invoice.number,
             Registration.service_type,
@@ -30,18 +32,22 @@ async def export_farm_list(session: AsyncSession, *, filters: RegistrationFilter
         .join(Registration.invoice)
         .where(Invoice.state == InvoiceState.PAID, *build_filter_conditions(filters))
         .order_by(Invoice.number)
+        .execution_options(yield_per=FETCH_ROW_COUNT)
     )
-    output = io.StringIO(newline="")
-    CsvWriter(output, COLUMNS).write_rows(
-        [
-            row.number,
-            row.service_type.capitalize(),
-            ANIMAL_LABELS[row.animal],
-            row.shares,
-            "; ".join(row.on_behalf_of),
-            row.intention_note,
-            row.consent_bandung,
-        ]
-        for row in rows
-    )
-    return output.getvalue().encode(CSV_ENCODING)
+    buffer = io.BytesIO()
+    output = io.TextIOWrapper(buffer, encoding=CSV_ENCODING, newline="", write_through=True)
+    writer = CsvWriter(output, COLUMNS)
+    async for rows in result.partitions():
+        writer.write_rows(
+            [
+                number,
+                service_type.capitalize(),
+                ANIMAL_LABELS[animal],
+                shares,
+                "; ".join(names),
+                intention_note,
+                has_consent,
+            ]
+            for number, service_type, animal, shares, names, intention_note, has_consent in rows
+        )
+    return buffer.getvalue()
