@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import uuid from 'react-native-uuid';
 
+import { OfflineBanner } from '@/components/app/OfflineBanner';
 import { BarcodeField } from '@/components/contributions/BarcodeField';
 import { LabelledPhotosField } from '@/components/contributions/LabelledPhotosField';
 import { Banner, Button, FieldError, Screen } from '@/components/ui';
@@ -68,11 +69,7 @@ export default function ContributeRoute(): ReactElement {
         />
       )}
       {user && !isOnline && (
-        <Banner
-          icon="cloud-offline-outline"
-          title="You're offline."
-          message="Carry on. Your photos will upload when you're back online."
-        />
+        <OfflineBanner message="Carry on. Your photos will upload when you're back online." />
       )}
       <BarcodeField control={control} name="barcode" />
       <LabelledPhotosField value={photos.field.value} onChange={photos.field.onChange} />

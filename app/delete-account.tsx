@@ -1,20 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { MutationDialog } from '@/components/app/MutationDialog';
 import { QueryBoundary } from '@/components/app/QueryBoundary';
 import { SignInGate } from '@/components/app/SignInGate';
-import {
-  Banner,
-  Button,
-  ConfirmationDialog,
-  ListGroup,
-  ListRow,
-  Screen,
-  showConfirmationToast,
-} from '@/components/ui';
+import { Banner, Button, ListGroup, ListRow, Screen, showConfirmationToast } from '@/components/ui';
 import { useDeleteAccount, useDeletionPreview } from '@/hooks/useAccount';
 import type { DeletionPreview } from '@/services/account';
-import { getErrorMessage } from '@/services/api/errors';
 
 const TITLE = 'Delete account';
 
@@ -81,15 +73,14 @@ function AccountDeletion(): ReactElement {
       }
     >
       <QueryBoundary query={preview}>{(data) => <DeletionSummary {...data} />}</QueryBoundary>
-      <ConfirmationDialog
+      <MutationDialog
         visible={isDialogVisible}
         title="Delete your account?"
         message="This can't be undone."
         confirmLabel="Delete"
         cancelLabel="Keep account"
         destructive
-        loading={deleteAccount.isPending}
-        error={deleteAccount.isError ? getErrorMessage(deleteAccount.error) : undefined}
+        mutation={deleteAccount}
         onConfirm={() => deleteAccount.mutate()}
         onCancel={() => setIsDialogVisible(false)}
       />

@@ -4,9 +4,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { ErrorBanner } from '@/components/app/ErrorBanner';
+import { OfflineBanner } from '@/components/app/OfflineBanner';
 import { AutomaticCheck } from '@/components/products/AutomaticCheck';
 import { MarkedIngredients } from '@/components/products/MarkedIngredients';
-import { Banner, Button, FormTextField, Screen, StateView, Text } from '@/components/ui';
+import { Button, FormTextField, Screen, StateView, Text } from '@/components/ui';
 import { useIngredientCheck } from '@/hooks/useIngredientCheck';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { ingredientCheckSchema } from '@/schemas/ingredientCheck';
@@ -50,11 +51,7 @@ export default function IngredientsRoute(): ReactElement {
             {isOnline ? (
               <ErrorBanner error={error} />
             ) : (
-              <Banner
-                icon="cloud-offline-outline"
-                title="You're offline."
-                message="The check needs a connection."
-              />
+              <OfflineBanner message="The check needs a connection." />
             )}
             <Button label="Check" loading={isFetching} onPress={submitForm} />
           </>

@@ -13,7 +13,7 @@ import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useSearchStore } from '@/stores/searchStore';
 import { COUNTRIES } from '@/utils/countries';
 
-export default function HomeScreen(): ReactElement {
+export default function HomeRoute(): ReactElement {
   const { country, pickCountry } = useCountry();
   const startSearch = useSearchStore((state) => state.startSearch);
   const [isPickingCountry, setIsPickingCountry] = useState(false);

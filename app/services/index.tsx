@@ -8,7 +8,7 @@ import { ActiveRegistrations } from '@/components/registrations/ActiveRegistrati
 import { IconButton, ListSkeleton, Screen, StateView, Text } from '@/components/ui';
 import { useServiceOfferings } from '@/hooks/useServiceOfferings';
 import type { Offering } from '@/services/offerings';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsSignedIn } from '@/stores/sessionStore';
 import { getOfferingsOfType, SERVICE_TYPES } from '@/utils/offerings';
 
 function renderServices(offerings: Offering[]): ReactElement {
@@ -40,7 +40,7 @@ function renderServices(offerings: Offering[]): ReactElement {
 
 export default function ServicesRoute(): ReactElement {
   const query = useServiceOfferings();
-  const isSignedIn = useCurrentUser() !== null;
+  const isSignedIn = useIsSignedIn();
 
   return (
     <Screen

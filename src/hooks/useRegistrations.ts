@@ -20,11 +20,11 @@ import {
   type Registration,
 } from '@/services/registrations';
 
-export const REGISTRATIONS_KEY = ['registrations'];
+const REGISTRATIONS_QUERY_KEY = ['registrations'];
 const POLL_INTERVAL_MS = 10_000;
 
 export function getRegistrationKey(id: string): QueryKey {
-  return [...REGISTRATIONS_KEY, 'detail', id];
+  return [...REGISTRATIONS_QUERY_KEY, 'detail', id];
 }
 
 /** Polls only while a payment or a refund is outstanding; the other steps are days apart. */
@@ -37,7 +37,7 @@ export function getRegistrationPollInterval(registration?: Registration): number
 
 export function useRegistrations(): CursorQueryResult<Page<Registration>> {
   return useCursorQuery({
-    queryKey: [...REGISTRATIONS_KEY, 'list'],
+    queryKey: [...REGISTRATIONS_QUERY_KEY, 'list'],
     fetchPage: ({ cursor, signal }) => fetchRegistrations(cursor, signal),
     subscribed: useIsFocused(),
     ...USER_PERSISTENCE,
@@ -60,6 +60,6 @@ export function useCancelRegistration(): UseMutationResult<Registration, Error, 
   return useMutation({
     mutationFn: cancelRegistration,
     // A refusal also refetches, since it means that the state has changed.
-    onSettled: () => queryClient.invalidateQueries({ queryKey: REGISTRATIONS_KEY }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: REGISTRATIONS_QUERY_KEY }),
   });
 }

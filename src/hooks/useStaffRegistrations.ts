@@ -15,12 +15,20 @@ import { getRegistrationPollInterval } from '@/hooks/useRegistrations';
 import type { Page } from '@/services/api/types';
 import {
   addProofPhoto,
+  advanceRegistrations,
+  cancelRegistrationAsStaff,
   fetchFarmList,
   fetchStaffRegistration,
+  removeProofPhoto,
+  rescheduleRegistration,
   searchRegistrations,
+  setProofNote,
+  type AdvanceRequest,
   type RegistrationFilter,
   type StaffRegistration,
 } from '@/services/staffRegistrations';
+
+type RegistrationChange<Input> = UseMutationResult<unknown, Error, Input>;
 
 interface ProofUpload {
   /** The photos that the server has not confirmed yet. */
@@ -51,14 +59,34 @@ export function useStaffRegistration(id: string): UseQueryResult<StaffRegistrati
 }
 
 /** A staff change. It refetches after a refusal too, since someone else may have acted first. */
-export function useRegistrationChange<Input>(
+function useRegistrationChange<Input>(
   mutationFn: (input: Input) => Promise<unknown>
-): UseMutationResult<unknown, Error, Input> {
+): RegistrationChange<Input> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
     onSettled: () => queryClient.invalidateQueries({ queryKey: STAFF_REGISTRATIONS_QUERY_KEY }),
   });
+}
+
+export function useAdvanceRegistrations(): RegistrationChange<AdvanceRequest> {
+  return useRegistrationChange(advanceRegistrations);
+}
+
+export function useRescheduleRegistration(id: string): RegistrationChange<string> {
+  return useRegistrationChange((date) => rescheduleRegistration(id, date));
+}
+
+export function useCancelRegistrationAsStaff(id: string): RegistrationChange<string> {
+  return useRegistrationChange((reason) => cancelRegistrationAsStaff(id, reason));
+}
+
+export function useSetProofNote(id: string): RegistrationChange<string> {
+  return useRegistrationChange((note) => setProofNote(id, note));
+}
+
+export function useRemoveProofPhoto(id: string): RegistrationChange<string> {
+  return useRegistrationChange((photoId) => removeProofPhoto(id, photoId));
 }
 
 /** Sends one photo per request, so that a retry repeats only those that did not arrive. */

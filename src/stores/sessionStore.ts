@@ -50,3 +50,9 @@ export function useIsSignedIn(): boolean {
 export function selectSessionOwner(state: SessionState): User | null {
   return state.user ?? state.expiredUser;
 }
+
+/** True if the previous owner has signed out, or another user has signed in. */
+export function hasSessionOwnerLeft(state: SessionState, previousState: SessionState): boolean {
+  const previousOwner = selectSessionOwner(previousState);
+  return previousOwner !== null && previousOwner.id !== selectSessionOwner(state)?.id;
+}

@@ -5,6 +5,10 @@ import { PRODUCT_STATUS_APPEARANCES, type ProductStatus } from '@/utils/productS
 
 export const PRODUCT_DISCLAIMER = 'This result is guidance, not a Halal certificate.';
 
+export function formatBrandAndBarcode(brand: string | null | undefined, barcode: string): string {
+  return brand ? `${brand} · ${barcode}` : barcode;
+}
+
 /** The line under the status. `status` is the current one, which can differ from `product`'s. */
 export function formatStatusSummary(product: Product, status: ProductStatus): string {
   const { certifier, certExpiry, reasons, automaticCheck } = product;

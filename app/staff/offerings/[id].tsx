@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { QueryBoundary } from '@/components/app/QueryBoundary';
 import { RoleGate } from '@/components/app/RoleGate';
 import { OfferingForm } from '@/components/offerings/OfferingForm';
-import { useStaffOffering } from '@/hooks/useServiceOfferings';
+import { useStaffOffering } from '@/hooks/useStaffOfferings';
 
 function OfferingEditor({ id, title }: { id: string; title: string }): ReactElement {
   const query = useStaffOffering(id);

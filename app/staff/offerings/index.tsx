@@ -5,7 +5,7 @@ import { PaginatedList } from '@/components/app/PaginatedList';
 import { RoleGate } from '@/components/app/RoleGate';
 import { OFFERING_THUMBNAIL_SIZE, OfferingCard } from '@/components/offerings/OfferingCard';
 import { AddRow, Screen, StateView } from '@/components/ui';
-import { useStaffOfferings } from '@/hooks/useServiceOfferings';
+import { useStaffOfferings } from '@/hooks/useStaffOfferings';
 
 const TITLE = 'Offerings';
 

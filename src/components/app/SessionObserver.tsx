@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { clearUserQueries, CURRENT_USER_QUERY_KEY, queryClient } from '@/services/api/queryClient';
 import { fetchCurrentUser } from '@/services/account';
 import {
-  selectSessionOwner,
+  hasSessionOwnerLeft,
   useCurrentUser,
   useSessionStore,
   type SessionState,
@@ -16,8 +16,7 @@ function handleSessionChange(state: SessionState, previousState: SessionState): 
     router.navigate('/sign-in');
     return;
   }
-  const previousOwner = selectSessionOwner(previousState);
-  if (previousOwner && previousOwner.id !== selectSessionOwner(state)?.id) {
+  if (hasSessionOwnerLeft(state, previousState)) {
     clearUserQueries();
   } else if (state.token !== previousState.token) {
     // A refetch keeps the data on screen, and with it any form that was open before the sign-in.

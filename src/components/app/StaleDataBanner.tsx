@@ -6,6 +6,8 @@ import { Banner } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatDateTime } from '@/utils/dates';
 
+import { OfflineBanner } from './OfflineBanner';
+
 interface StaleDataBannerProps {
   query: Pick<UseQueryResult, 'dataUpdatedAt' | 'isRefetchError' | 'isFetching'> & {
     refetch: () => Promise<unknown>;
@@ -34,7 +36,7 @@ export function StaleDataBanner({ query, style }: StaleDataBannerProps): ReactEl
           }}
         />
       ) : (
-        <Banner icon="cloud-offline-outline" title="You're offline." message={message} />
+        <OfflineBanner message={message} />
       )}
     </View>
   );

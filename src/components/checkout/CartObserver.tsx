@@ -7,15 +7,14 @@ import { getPaymentStatus, usePurchase } from '@/hooks/usePayment';
 import { ApiError } from '@/services/api/errors';
 import { useCartStore } from '@/stores/cartStore';
 import {
-  selectSessionOwner,
-  useCurrentUser,
+  hasSessionOwnerLeft,
+  useIsSignedIn,
   useSessionStore,
   type SessionState,
 } from '@/stores/sessionStore';
 
 function handleSessionChange(state: SessionState, previousState: SessionState): void {
-  const previousOwner = selectSessionOwner(previousState);
-  if (previousOwner && previousOwner.id !== selectSessionOwner(state)?.id) {
+  if (hasSessionOwnerLeft(state, previousState)) {
     useCartStore.getState().reset();
   }
 }
@@ -23,7 +22,7 @@ function handleSessionChange(state: SessionState, previousState: SessionState): 
 /** Empties the cart when its order is paid, whichever screen is open, and when its user leaves. */
 export function CartObserver(): null {
   const queryClient = useQueryClient();
-  const isSignedIn = useCurrentUser() !== null;
+  const isSignedIn = useIsSignedIn();
   const orderId = useCartStore((state) => state.submission?.orderId);
   const { data: order, error } = usePurchase('order', isSignedIn ? orderId : undefined);
   const isPaid = getPaymentStatus(order) === 'paid';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ErrorBanner } from '@/components/app/ErrorBanner';
+import { OfflineBanner } from '@/components/app/OfflineBanner';
 import type { CheckoutStep } from '@/components/checkout/getCheckoutStep';
 import { OrderingPausedBanner } from '@/components/menu/OrderingPausedBanner';
 import { PaymentsUnavailableBanner } from '@/components/payments/PaymentsUnavailableBanner';
@@ -25,13 +26,7 @@ export function CheckoutNotice({ step, changes, refusal }: CheckoutNoticeProps):
         />
       );
     case 'offline':
-      return (
-        <Banner
-          icon="cloud-offline-outline"
-          title="You're offline."
-          message="Connect to check out. We'll keep your cart."
-        />
-      );
+      return <OfflineBanner message="Connect to check out. We'll keep your cart." />;
     case 'paymentsUnavailable':
       return <PaymentsUnavailableBanner />;
     case 'paused':

@@ -7,7 +7,8 @@ import { getCheckoutStep } from '@/components/checkout/getCheckoutStep';
 import { PickupDetails } from '@/components/checkout/PickupDetails';
 import { PickupTimePicker } from '@/components/menu/PickupTimePicker';
 import { OrderPaymentSheet } from '@/components/orders/OrderPaymentSheet';
-import { Banner, Button, ConfirmationDialog, Screen, Sheet } from '@/components/ui';
+import { PaymentDeclinedBanner } from '@/components/payments/PaymentDeclinedBanner';
+import { Button, ConfirmationDialog, Screen, Sheet } from '@/components/ui';
 import { useCheckout } from '@/hooks/useCheckout';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePickupSlots } from '@/hooks/useMenu';
@@ -98,7 +99,7 @@ export function CheckoutView({ cart, menu, onPaid }: CheckoutViewProps): ReactEl
         <CheckoutNotice step={step} changes={revision.changes} refusal={refusal} />
       )}
       {openSheet !== 'payment' && step === 'pay' && payment.status === 'declined' && (
-        <Banner tone="danger" title="Payment declined." message="You have not been charged." />
+        <PaymentDeclinedBanner />
       )}
       <PickupDetails
         restaurant={restaurant}

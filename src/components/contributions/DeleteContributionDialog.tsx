@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmationDialog } from '@/components/ui';
+import { MutationDialog } from '@/components/app/MutationDialog';
 import { useDeleteContribution } from '@/hooks/useContributions';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { getErrorMessage } from '@/services/api/errors';
 
 interface DeleteContributionDialogProps {
   userId: string;
@@ -23,7 +22,7 @@ export function DeleteContributionDialog({
   const isDeferred = !useIsOnline() && isUploaded;
 
   return (
-    <ConfirmationDialog
+    <MutationDialog
       visible
       destructive
       title="Delete these photos?"
@@ -34,8 +33,7 @@ export function DeleteContributionDialog({
       }
       confirmLabel="Delete photos"
       cancelLabel="Keep them"
-      loading={deletion.isPending}
-      error={deletion.isError ? getErrorMessage(deletion.error) : undefined}
+      mutation={deletion}
       onConfirm={() => deletion.mutate(contributionId, { onSuccess: onClose })}
       onCancel={onClose}
     />

@@ -19,7 +19,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useOfferingForm } from '@/hooks/useServiceOfferings';
+import { useOfferingForm } from '@/hooks/useStaffOfferings';
 import { MAX_OFFERING_DESCRIPTION_LENGTH } from '@/schemas/offering';
 import type { Offering } from '@/services/offerings';
 import { ANIMAL_TYPES, SERVICE_TYPES, SERVICES } from '@/utils/offerings';

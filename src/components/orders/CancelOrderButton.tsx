@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { ErrorBanner } from '@/components/app/ErrorBanner';
-import { Button, ConfirmationDialog } from '@/components/ui';
+import { MutationDialog } from '@/components/app/MutationDialog';
+import { Button } from '@/components/ui';
 import { useCancelOrder } from '@/hooks/useOrders';
-import { getErrorMessage, hasErrorStatus } from '@/services/api/errors';
+import { hasErrorStatus } from '@/services/api/errors';
 import type { Order } from '@/services/orders';
 import { formatMoney } from '@/utils/money';
 
@@ -14,11 +15,11 @@ interface CancelOrderButtonProps {
 /** Offered until the restaurant accepts. If it accepts first, the refusal stays on screen. */
 export function CancelOrderButton({ order }: CancelOrderButtonProps): ReactElement | null {
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate, reset, error, isPending } = useCancelOrder(order.id);
+  const cancellation = useCancelOrder(order.id);
 
   if (order.state !== 'paid') {
-    const isRefusalCurrent = order.state === 'accepted' && hasErrorStatus(error, 409);
-    return isRefusalCurrent ? <ErrorBanner error={error} /> : null;
+    const isRefusalCurrent = order.state === 'accepted' && hasErrorStatus(cancellation.error, 409);
+    return isRefusalCurrent ? <ErrorBanner error={cancellation.error} /> : null;
   }
 
   return (
@@ -28,20 +29,19 @@ export function CancelOrderButton({ order }: CancelOrderButtonProps): ReactEleme
         tone="danger"
         label="Cancel order"
         onPress={() => {
-          reset();
+          cancellation.reset();
           setIsConfirming(true);
         }}
       />
-      <ConfirmationDialog
+      <MutationDialog
         visible={isConfirming}
         title="Cancel this order?"
         message={`We'll refund the full ${formatMoney(order.totalCents)}.`}
         confirmLabel="Cancel and refund"
         cancelLabel="Keep order"
         destructive
-        loading={isPending}
-        error={error ? getErrorMessage(error) : undefined}
-        onConfirm={() => mutate()}
+        mutation={cancellation}
+        onConfirm={() => cancellation.mutate()}
         onCancel={() => setIsConfirming(false)}
       />
     </>

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, ConfirmationDialog } from '@/components/ui';
+import { MutationDialog } from '@/components/app/MutationDialog';
+import { Button } from '@/components/ui';
 import { useDeleteMenuItem } from '@/hooks/usePartnerMenu';
-import { getErrorMessage } from '@/services/api/errors';
 import type { MenuItem } from '@/services/menus';
 
 interface DeleteMenuItemButtonProps {
@@ -28,14 +28,13 @@ export function DeleteMenuItemButton({ item, onDeleted }: DeleteMenuItemButtonPr
         label="Delete item"
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmationDialog
+      <MutationDialog
         visible={isConfirming}
         title="Delete this item?"
         message={`${item.name} will leave your menu. Orders already placed keep it. If you have only run out, mark it sold out instead.`}
         confirmLabel="Delete"
         destructive
-        loading={mutation.isPending}
-        error={mutation.isError ? getErrorMessage(mutation.error) : undefined}
+        mutation={mutation}
         onConfirm={() => mutation.mutate(item.id, { onSuccess: onDeleted })}
         onCancel={closeDialog}
       />

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { ErrorBanner } from '@/components/app/ErrorBanner';
+import { OfflineBanner } from '@/components/app/OfflineBanner';
 import { Banner, Button, ListGroup, ListRow, Sheet, StateView, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Payment } from '@/hooks/usePayment';
 import { hasErrorStatus } from '@/services/api/errors';
 import { formatMoney } from '@/utils/money';
+
+import { PaymentDeclinedBanner } from './PaymentDeclinedBanner';
 
 interface PaymentSheetProps {
   visible: boolean;
@@ -94,9 +97,7 @@ export function PaymentSheet({
       </ListGroup>
       {!isBusy && (
         <>
-          {status === 'declined' && !error && (
-            <Banner tone="danger" title="Payment declined." message="You have not been charged." />
-          )}
+          {status === 'declined' && !error && <PaymentDeclinedBanner />}
           {status === 'closed' && (
             <Banner
               tone="warning"
@@ -107,11 +108,7 @@ export function PaymentSheet({
           {isOnline ? (
             <ErrorBanner error={isErrorExplained ? null : error} />
           ) : (
-            <Banner
-              icon="cloud-offline-outline"
-              title="You're offline."
-              message="Connect to pay."
-            />
+            <OfflineBanner message="Connect to pay." />
           )}
         </>
       )}

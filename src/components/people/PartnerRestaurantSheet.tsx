@@ -1,16 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { ErrorBanner } from '@/components/app/ErrorBanner';
+import { PaginationFooter } from '@/components/app/PaginationFooter';
 import { formatLocation } from '@/components/staffRestaurants/formatLocation';
-import {
-  Button,
-  ListGroup,
-  ListRow,
-  ListSkeleton,
-  SearchField,
-  Sheet,
-  StateView,
-} from '@/components/ui';
+import { ListGroup, ListRow, ListSkeleton, SearchField, Sheet, StateView } from '@/components/ui';
 import { flattenPages } from '@/hooks/useCursorQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useStaffRestaurants } from '@/hooks/useStaffRestaurants';
@@ -80,15 +72,7 @@ function PartnerSearch({
         onChangeText={setText}
       />
       {renderResults()}
-      <ErrorBanner error={query.error} onRetry={() => void query.refetch()} />
-      {query.hasNextPage && (
-        <Button
-          variant="link"
-          label="Show more"
-          loading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <PaginationFooter query={query} />
     </>
   );
 }

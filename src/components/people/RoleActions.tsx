@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmationDialog, ListGroup, ListRow, showConfirmationToast } from '@/components/ui';
+import { MutationDialog } from '@/components/app/MutationDialog';
+import { ListGroup, ListRow, showConfirmationToast } from '@/components/ui';
 import { useAssignRole } from '@/hooks/usePeople';
-import { getErrorMessage } from '@/services/api/errors';
 import type { Person } from '@/services/people';
 import { useCurrentUser } from '@/stores/sessionStore';
 
@@ -46,19 +46,19 @@ function describeChange(
 }
 
 export function RoleActions({ person }: RoleActionsProps): ReactElement {
-  const { mutate: assignRole, reset, error, isPending } = useAssignRole(person.id);
+  const assignment = useAssignRole(person.id);
   const isOwnAccount = useCurrentUser()?.id === person.id;
   const [change, setChange] = useState<RoleChange | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function proposeChange(nextChange: RoleChange): void {
-    reset();
+    assignment.reset();
     setChange(nextChange);
   }
 
   function confirmChange(confirmed: RoleChange): void {
     const partnerRestaurantId = confirmed.role === 'partner' ? confirmed.restaurant.id : null;
-    assignRole(
+    assignment.mutate(
       { role: confirmed.role, partnerRestaurantId },
       {
         onSuccess: () => {
@@ -107,12 +107,11 @@ export function RoleActions({ person }: RoleActionsProps): ReactElement {
         />
       )}
       {change && (
-        <ConfirmationDialog
+        <MutationDialog
           visible
           {...describeChange(change, person, isOwnAccount)}
           destructive={change.role === 'customer'}
-          loading={isPending}
-          error={error ? getErrorMessage(error) : undefined}
+          mutation={assignment}
           onConfirm={() => confirmChange(change)}
           onCancel={() => setChange(null)}
         />

@@ -5,6 +5,7 @@ import { ProductStatusBadge } from '@/components/products/ProductStatusBadge';
 import { Badge, BadgeRow, Card, Text } from '@/components/ui';
 import type { StaffProduct } from '@/services/staffProducts';
 import { formatDate } from '@/utils/dates';
+import { formatBrandAndBarcode } from '@/utils/productText';
 
 interface CurrentProductCardProps {
   barcode: string;
@@ -18,7 +19,7 @@ export function CurrentProductCard({ barcode, product }: CurrentProductCardProps
       <View>
         <Text variant="bodyStrong">{product?.name ?? 'Not in database yet'}</Text>
         <Text variant="caption" tone="secondary">
-          {product?.brand ? `${product.brand} · ${barcode}` : barcode}
+          {formatBrandAndBarcode(product?.brand, barcode)}
         </Text>
       </View>
       {product && (

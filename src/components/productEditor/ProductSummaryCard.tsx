@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ProductStatusBadge } from '@/components/products/ProductStatusBadge';
 import { BadgeRow, Card, ListRow } from '@/components/ui';
 import type { ProductSummary } from '@/services/staffProducts';
+import { formatBrandAndBarcode } from '@/utils/productText';
 
 interface ProductSummaryCardProps {
   product: ProductSummary;
@@ -17,7 +18,7 @@ export function ProductSummaryCard({ product }: ProductSummaryCardProps): ReactE
       <ListRow
         strong
         title={name}
-        subtitle={brand ? `${brand} · ${barcode}` : barcode}
+        subtitle={formatBrandAndBarcode(brand, barcode)}
         onPress={() => router.push(`/staff/products/${barcode}`)}
       >
         <BadgeRow>

@@ -12,7 +12,7 @@ import { useProductStatus } from '@/hooks/useProductStatus';
 import type { Product } from '@/services/products';
 import { SPACING } from '@/theme';
 import { formatDateTime } from '@/utils/dates';
-import { formatShareText, PRODUCT_DISCLAIMER } from '@/utils/productText';
+import { formatBrandAndBarcode, formatShareText, PRODUCT_DISCLAIMER } from '@/utils/productText';
 
 interface ProductResultProps {
   product: Product;
@@ -65,7 +65,7 @@ export function ProductResult({ product, query, onScanAnother }: ProductResultPr
       <View>
         <Text variant="nameLarge">{name}</Text>
         <Text variant="caption" tone="secondary">
-          {brand ? `${brand} · ${barcode}` : barcode}
+          {formatBrandAndBarcode(brand, barcode)}
         </Text>
       </View>
       <ProductStatusCard product={product} status={status} />

@@ -18,7 +18,7 @@ const MAX_UNDATED_AGE_MS = 24 * 60 * 60_000;
 export function ScanBadge({ scan: { barcode, snapshot } }: ScanBadgeProps): ReactElement {
   // Staff can correct a status after the scan. The response replaces `snapshot`.
   useProduct(barcode, STALE_TIME_MS);
-  const now = useNow(60_000);
+  const now = useNow();
 
   if (!snapshot) return <Badge icon="cloud-offline-outline" label="Not looked up yet" />;
   if (!snapshot.product) return <Badge icon="search" label="Not in database yet" />;

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, ConfirmationDialog } from '@/components/ui';
+import { MutationDialog } from '@/components/app/MutationDialog';
+import { Button } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useCancelRegistration } from '@/hooks/useRegistrations';
-import { getErrorMessage } from '@/services/api/errors';
 import type { Registration } from '@/services/registrations';
 import { formatMoney } from '@/utils/money';
 import { SERVICES } from '@/utils/offerings';
@@ -36,7 +36,7 @@ export function CancelRegistration({ registration }: CancelRegistrationProps): R
           onPress={() => setIsDialogOpen(true)}
         />
       )}
-      <ConfirmationDialog
+      <MutationDialog
         visible={isDialogOpen}
         title={`Cancel this ${SERVICES[serviceType].name}?`}
         message={
@@ -47,8 +47,7 @@ export function CancelRegistration({ registration }: CancelRegistrationProps): R
         confirmLabel="Yes, cancel it"
         cancelLabel="Keep registration"
         destructive
-        loading={cancellation.isPending}
-        error={cancellation.error ? getErrorMessage(cancellation.error) : undefined}
+        mutation={cancellation}
         onConfirm={() => cancellation.mutate(id, { onSuccess: closeDialog })}
         onCancel={closeDialog}
       />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { ErrorBanner } from '@/components/app/ErrorBanner';
+import { OfflineBanner } from '@/components/app/OfflineBanner';
 import { PaymentsUnavailableBanner } from '@/components/payments/PaymentsUnavailableBanner';
 import { NameFields } from '@/components/registrations/NameFields';
 import { OfferingFields } from '@/components/registrations/OfferingFields';
@@ -72,13 +73,7 @@ export function RegistrationForm({ type, offerings }: RegistrationFormProps): Re
   function renderFooterNotice(): ReactElement {
     if (isClosed) return <Banner tone="warning" icon="lock-closed" title="Registration closed" />;
     if (!isOnline) {
-      return (
-        <Banner
-          icon="cloud-offline-outline"
-          title="You're offline."
-          message="Connect to register."
-        />
-      );
+      return <OfflineBanner message="Connect to register." />;
     }
     if (!arePaymentsAvailable) return <PaymentsUnavailableBanner />;
     // The invalid field may be scrolled out of view.

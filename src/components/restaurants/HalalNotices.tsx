@@ -11,7 +11,7 @@ interface HalalNoticesProps {
 
 /** What a customer must know before ordering, and which the badge alone does not say. */
 export function HalalNotices({ restaurant }: HalalNoticesProps): ReactElement {
-  const status = getHalalStatus(restaurant, useNow(60_000));
+  const status = getHalalStatus(restaurant, useNow());
 
   return (
     <>

@@ -1,6 +1,7 @@
 import moment from 'moment';
 import type { ReactElement } from 'react';
 
+import { OfflineBanner } from '@/components/app/OfflineBanner';
 import { Banner } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { RestaurantSnapshot } from '@/stores/restaurantCacheStore';
@@ -41,7 +42,7 @@ export function SavedResultsBanner({
   const message = `${subject} saved ${formatFetchPeriod(snapshots)}.`;
 
   if (!isOnline) {
-    return <Banner icon="cloud-offline-outline" title="You're offline." message={message} />;
+    return <OfflineBanner message={message} />;
   }
   if (!onRetry) return null;
   return (

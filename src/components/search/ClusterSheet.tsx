@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ErrorBanner } from '@/components/app/ErrorBanner';
+import { PaginationFooter } from '@/components/app/PaginationFooter';
 import { RESTAURANT_THUMBNAIL_SIZE, RestaurantCard } from '@/components/restaurants/RestaurantCard';
-import { Button, ListSkeleton, Sheet } from '@/components/ui';
+import { ListSkeleton, Sheet } from '@/components/ui';
 import { flattenPages } from '@/hooks/useCursorQuery';
 import { useRestaurantPages } from '@/hooks/useRestaurants';
 import type { RestaurantSearch } from '@/hooks/useRestaurantSearch';
@@ -25,15 +25,7 @@ export function ClusterSheet({ cluster, search, onClose }: ClusterSheetProps): R
       {flattenPages(query.data).map((restaurant) => (
         <RestaurantCard key={restaurant.id} restaurant={restaurant} position={search.position} />
       ))}
-      <ErrorBanner error={query.error} onRetry={() => void query.refetch()} />
-      {query.hasNextPage && (
-        <Button
-          variant="secondary"
-          label="Show more"
-          loading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <PaginationFooter query={query} variant="secondary" />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ErrorBanner } from '@/components/app/ErrorBanner';
-import { Button, ListGroup, ListRow, ListSkeleton, Text } from '@/components/ui';
+import { PaginationFooter } from '@/components/app/PaginationFooter';
+import { ListGroup, ListRow, ListSkeleton, Text } from '@/components/ui';
 import { flattenPages } from '@/hooks/useCursorQuery';
 import { useRecordHistory } from '@/hooks/useStaff';
 import type { RecordReference } from '@/services/staff';
@@ -35,15 +35,7 @@ export function RecordHistory(record: RecordReference): ReactElement {
           ))}
         </ListGroup>
       )}
-      <ErrorBanner error={query.error} onRetry={() => void query.refetch()} />
-      {query.hasNextPage && (
-        <Button
-          variant="link"
-          label="Show older changes"
-          loading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <PaginationFooter query={query} label="Show older changes" />
     </>
   );
 }

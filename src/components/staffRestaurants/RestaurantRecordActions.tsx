@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmationDialog, ListGroup, ListRow, showConfirmationToast } from '@/components/ui';
+import { MutationDialog } from '@/components/app/MutationDialog';
+import { ListGroup, ListRow, showConfirmationToast } from '@/components/ui';
 import { useRestaurantAction } from '@/hooks/useStaffRestaurants';
-import { getErrorMessage } from '@/services/api/errors';
 import type { RestaurantAction, StaffRestaurant } from '@/services/staffRestaurants';
 
 interface RestaurantRecordActionsProps {
@@ -36,20 +36,20 @@ export function RestaurantRecordActions({
   restaurant,
 }: RestaurantRecordActionsProps): ReactElement {
   const { id, isPartner, isArchived, acceptingOrders } = restaurant;
-  const { mutate: applyAction, reset, error, isPending } = useRestaurantAction(id);
+  const mutation = useRestaurantAction(id);
   // Two states, so that the dialog keeps its text while it closes.
   const [action, setAction] = useState<RestaurantAction>('verify');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { toast, ...dialogText } = CONFIRMATIONS[action];
 
   function openDialog(nextAction: RestaurantAction): void {
-    reset();
+    mutation.reset();
     setAction(nextAction);
     setIsDialogOpen(true);
   }
 
   function confirmAction(): void {
-    applyAction(action, {
+    mutation.mutate(action, {
       onSuccess: () => {
         setIsDialogOpen(false);
         showConfirmationToast(toast);
@@ -87,12 +87,11 @@ export function RestaurantRecordActions({
           onPress={() => openDialog(isArchived ? 'restore' : 'archive')}
         />
       </ListGroup>
-      <ConfirmationDialog
+      <MutationDialog
         {...dialogText}
         visible={isDialogOpen}
         destructive={action === 'archive'}
-        loading={isPending}
-        error={error ? getErrorMessage(error) : undefined}
+        mutation={mutation}
         onConfirm={confirmAction}
         onCancel={() => setIsDialogOpen(false)}
       />

@@ -1,15 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
+import { MutationDialog } from '@/components/app/MutationDialog';
 import { MAX_PROOF_NOTE_LENGTH, NoteSheet } from '@/components/registrations/staff/NoteSheet';
 import { ScheduleSheet } from '@/components/registrations/staff/ScheduleSheet';
-import { ConfirmationDialog, showConfirmationToast } from '@/components/ui';
-import { useRegistrationChange } from '@/hooks/useStaffRegistrations';
-import { getErrorMessage } from '@/services/api/errors';
-import {
-  advanceRegistrations,
-  type AdvanceRequest,
-  type StaffRegistration,
-} from '@/services/staffRegistrations';
+import { showConfirmationToast } from '@/components/ui';
+import { useAdvanceRegistrations } from '@/hooks/useStaffRegistrations';
+import type { AdvanceRequest, StaffRegistration } from '@/services/staffRegistrations';
 import { pluralize } from '@/utils/pluralize';
 import { hasProof, NEXT_STEPS } from '@/utils/registrations';
 
@@ -21,7 +17,7 @@ interface AdvanceSheetProps {
 
 /** Records the next step of one or many registrations. */
 export function AdvanceSheet({ registrations, onClose }: AdvanceSheetProps): ReactElement | null {
-  const advance = useRegistrationChange(advanceRegistrations);
+  const advance = useAdvanceRegistrations();
   const [proofNote, setProofNote] = useState('');
   const [first] = registrations;
   const step = first && NEXT_STEPS[first.state];
@@ -84,13 +80,12 @@ export function AdvanceSheet({ registrations, onClose }: AdvanceSheetProps): Rea
   }
 
   return (
-    <ConfirmationDialog
+    <MutationDialog
       visible
       title={`Mark ${subject} as distributed?`}
       message={`Only do this once the meat has been given out. It can't be undone. ${emailNotice}`}
       confirmLabel="Confirm distributed"
-      loading={advance.isPending}
-      error={advance.error ? getErrorMessage(advance.error) : undefined}
+      mutation={advance}
       onConfirm={() => submitStep()}
       onCancel={closeSheet}
     />

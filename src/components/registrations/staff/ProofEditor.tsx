@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
 import { ErrorBanner } from '@/components/app/ErrorBanner';
+import { MutationDialog } from '@/components/app/MutationDialog';
 import { ProofSection } from '@/components/registrations/ProofSection';
 import { MAX_PROOF_NOTE_LENGTH, NoteSheet } from '@/components/registrations/staff/NoteSheet';
-import { AddRow, Banner, ConfirmationDialog, Text } from '@/components/ui';
-import { useProofUpload, useRegistrationChange } from '@/hooks/useStaffRegistrations';
-import { getErrorMessage } from '@/services/api/errors';
+import { AddRow, Banner, Text } from '@/components/ui';
 import {
-  removeProofPhoto,
-  setProofNote,
-  type StaffRegistration,
-} from '@/services/staffRegistrations';
+  useProofUpload,
+  useRemoveProofPhoto,
+  useSetProofNote,
+} from '@/hooks/useStaffRegistrations';
+import type { StaffRegistration } from '@/services/staffRegistrations';
 import { pluralize } from '@/utils/pluralize';
 
 interface ProofEditorProps {
@@ -22,7 +22,7 @@ const MAX_PROOF_PHOTO_COUNT = 10;
 function ProofNoteEditor({ registration }: ProofEditorProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const [draft, setDraft] = useState<string>();
-  const change = useRegistrationChange((note: string) => setProofNote(registration.id, note));
+  const change = useSetProofNote(registration.id);
   const note = draft ?? registration.proofNote ?? '';
 
   function closeSheet(): void {
@@ -64,9 +64,7 @@ function ProofNoteEditor({ registration }: ProofEditorProps): ReactElement {
 export function ProofEditor({ registration }: ProofEditorProps): ReactElement {
   const { remainingUris, isUploading, error, upload } = useProofUpload(registration.id);
   const [photoIdToRemove, setPhotoIdToRemove] = useState<string>();
-  const removal = useRegistrationChange((photoId: string) =>
-    removeProofPhoto(registration.id, photoId)
-  );
+  const removal = useRemoveProofPhoto(registration.id);
 
   function closeRemovalDialog(): void {
     setPhotoIdToRemove(undefined);
@@ -95,14 +93,13 @@ export function ProofEditor({ registration }: ProofEditorProps): ReactElement {
           : 'The registrant sees changes to the proof straight away.'}
       </Text>
       {photoIdToRemove !== undefined && (
-        <ConfirmationDialog
+        <MutationDialog
           visible
           title="Remove this photo?"
           message="It will be deleted for good."
           confirmLabel="Remove photo"
           destructive
-          loading={removal.isPending}
-          error={removal.error ? getErrorMessage(removal.error) : undefined}
+          mutation={removal}
           onConfirm={() => removal.mutate(photoIdToRemove, { onSuccess: closeRemovalDialog })}
           onCancel={closeRemovalDialog}
         />

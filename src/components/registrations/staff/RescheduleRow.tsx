@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ScheduleSheet } from '@/components/registrations/staff/ScheduleSheet';
 import { Button, ListGroup, ListRow, showConfirmationToast } from '@/components/ui';
-import { useRegistrationChange } from '@/hooks/useStaffRegistrations';
-import { rescheduleRegistration } from '@/services/staffRegistrations';
+import { useRescheduleRegistration } from '@/hooks/useStaffRegistrations';
 import { formatDate } from '@/utils/dates';
 
 interface RescheduleRowProps {
@@ -13,9 +12,7 @@ interface RescheduleRowProps {
 
 export function RescheduleRow({ registrationId, scheduledDate }: RescheduleRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const change = useRegistrationChange((date: string) =>
-    rescheduleRegistration(registrationId, date)
-  );
+  const change = useRescheduleRegistration(registrationId);
 
   function closeSheet(): void {
     setIsOpen(false);

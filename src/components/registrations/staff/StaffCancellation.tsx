@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { NoteSheet } from '@/components/registrations/staff/NoteSheet';
 import { Button, showConfirmationToast } from '@/components/ui';
-import { useRegistrationChange } from '@/hooks/useStaffRegistrations';
-import { cancelRegistrationAsStaff, type StaffRegistration } from '@/services/staffRegistrations';
+import { useCancelRegistrationAsStaff } from '@/hooks/useStaffRegistrations';
+import type { StaffRegistration } from '@/services/staffRegistrations';
 import { formatMoney } from '@/utils/money';
 
 interface StaffCancellationProps {
@@ -16,7 +16,7 @@ export function StaffCancellation({ registration }: StaffCancellationProps): Rea
   const { id, number, canCancel, payment, totalCents } = registration;
   const [isOpen, setIsOpen] = useState(false);
   const [reason, setReason] = useState('');
-  const change = useRegistrationChange((text: string) => cancelRegistrationAsStaff(id, text));
+  const change = useCancelRegistrationAsStaff(id);
   const isPaid = payment.state === 'succeeded';
 
   function closeSheet(): void {

@@ -2,13 +2,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { StaleDataBanner } from '@/components/app/StaleDataBanner';
+import { ProviderReferenceRow } from '@/components/payments/ProviderReferenceRow';
 import { RegistrationHeader } from '@/components/registrations/RegistrationHeader';
 import { RegistrationRecord } from '@/components/registrations/RegistrationRecord';
 import { AdvanceSheet } from '@/components/registrations/staff/AdvanceSheet';
 import { ProofEditor } from '@/components/registrations/staff/ProofEditor';
 import { RescheduleRow } from '@/components/registrations/staff/RescheduleRow';
 import { StaffCancellation } from '@/components/registrations/staff/StaffCancellation';
-import { Button, ListGroup, ListRow, Screen, Text } from '@/components/ui';
+import { Button, ListGroup, ListRow, Screen } from '@/components/ui';
 import { getPaymentStatus, type PaymentStatus } from '@/hooks/usePayment';
 import type { StaffRegistration } from '@/services/staffRegistrations';
 import { formatDateTime } from '@/utils/dates';
@@ -39,13 +40,7 @@ function PayerDetails({ registration }: { registration: StaffRegistration }): Re
         subtitle={registrant?.email}
       />
       <ListRow title="Payment" value={PAYMENT_LABELS[getPaymentStatus(registration)]} />
-      {paymentRef ? (
-        <ListRow title="Provider's reference">
-          <Text selectable variant="caption" tone="secondary">
-            {paymentRef}
-          </Text>
-        </ListRow>
-      ) : null}
+      {paymentRef ? <ProviderReferenceRow reference={paymentRef} /> : null}
       {payment.refunds.map(({ id, amountCents, refundedAt }) => (
         <ListRow
           key={id}

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { ProviderReferenceRow } from '@/components/payments/ProviderReferenceRow';
 import { Badge, ListGroup, ListRow, SectionHeader, Text } from '@/components/ui';
 import type { StaffPayment } from '@/services/staffOrders';
 import { formatDateTime } from '@/utils/dates';
@@ -31,13 +32,7 @@ export function PaymentList({ payments }: PaymentListProps): ReactElement {
             subtitle={formatDateTime(createdAt)}
             accessory={<Badge {...STATE_BADGES[state]} />}
           />
-          {intentId && (
-            <ListRow title="Provider's reference">
-              <Text selectable variant="caption" tone="secondary">
-                {intentId}
-              </Text>
-            </ListRow>
-          )}
+          {intentId && <ProviderReferenceRow reference={intentId} />}
           {refund && <RefundDetails refund={refund} />}
         </ListGroup>
       ))}
