@@ -3,7 +3,7 @@
 import asyncio
 import uuid
 from collections import defaultdict
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
@@ -17,11 +17,11 @@ from dulang.history.service import ChangeOrigin, RecordChange, record_changes
 from dulang.restaurants.fields import get_audited_values
 from dulang.restaurants.import_rows import COLUMN_NAMES, InvalidRowError, merge_row, parse_cells
 from dulang.restaurants.models import Restaurant
-from dulang.restaurants.storage import upsert_restaurants
+from dulang.restaurants.storage import build_complete_row, upsert_complete_rows
 from dulang.tabular.reader import TableRow
 from dulang.tabular.report import ImportReport
 
-# upsert_restaurants replaces whole rows, so an update also reads the columns that no file sets.
+# An upsert replaces whole rows, so an update also reads the columns that no file sets.
 STORED_COLUMN_NAMES = (
     *COLUMN_NAMES,
     "id",
@@ -36,16 +36,17 @@ STORED_COLUMN_NAMES = (
 Values = Mapping[str, Any]
 # A source_id, or a name and coordinates.
 Identity = str | tuple[str, float | None, float | None]
+# By line number.
+ParsedRows = dict[int, Values]
 Candidates = dict[Identity, list[Values]]
 
 
 @dataclass(frozen=True)
 class RowChange:
     line_number: int
-    restaurant_id: uuid.UUID
     # Empty for a new restaurant.
     stored_values: Values
-    new_values: Values
+    complete_row: Values
 
 
 async def import_restaurant_rows(
@@ -71,21 +72,28 @@ class RestaurantImporter:
         self._line_numbers: dict[uuid.UUID, int] = {}
 
     async def import_batches(self, batches: Iterable[list[TableRow]]) -> None:
-        pending_changes: list[RowChange] = []
-        for batch in batches:
-            parsed_rows = self._parse_rows(batch)
+        parsed_batches = map(self._parse_rows, batches)
+        parsed_rows = next(parsed_batches, None)
+        changes: list[RowChange] = []
+        while parsed_rows is not None:
             candidates = await self._fetch_candidates(list(parsed_rows.values()))
-            for change in pending_changes:
-                _add_candidate(candidates, {**change.new_values, "id": change.restaurant_id})
-            # This batch is validated while PostgreSQL indexes the previous one.
-            _, pending_changes = await asyncio.gather(
-                self._store_changes(pending_changes),
-                asyncio.to_thread(self._plan_changes, parsed_rows, candidates),
+            for change in changes:
+                _add_candidate(candidates, change.complete_row)
+            # This batch is validated, and the next one read, while PostgreSQL stores the last.
+            preparation = asyncio.create_task(
+                asyncio.to_thread(self._prepare_batch, parsed_rows, candidates, parsed_batches)
             )
-        await self._store_changes(pending_changes)
+            await self._store_changes(changes)
+            changes, parsed_rows = await preparation
+        await self._store_changes(changes)
 
-    def _parse_rows(self, rows: list[TableRow]) -> dict[int, Values]:
-        parsed_rows: dict[int, Values] = {}
+    def _prepare_batch(
+        self, parsed_rows: ParsedRows, candidates: Candidates, parsed_batches: Iterator[ParsedRows]
+    ) -> tuple[list[RowChange], ParsedRows | None]:
+        return self._plan_changes(parsed_rows, candidates), next(parsed_batches, None)
+
+    def _parse_rows(self, rows: list[TableRow]) -> ParsedRows:
+        parsed_rows: ParsedRows = {}
         for row in rows:
             try:
                 parsed_rows[row.line_number] = parse_cells(row)
@@ -93,9 +101,7 @@ class RestaurantImporter:
                 self._reject_row(row.line_number, error)
         return parsed_rows
 
-    def _plan_changes(
-        self, parsed_rows: dict[int, Values], candidates: Candidates
-    ) -> list[RowChange]:
+    def _plan_changes(self, parsed_rows: ParsedRows, candidates: Candidates) -> list[RowChange]:
         changes = []
         for line_number, cell_values in parsed_rows.items():
             try:
@@ -170,14 +176,17 @@ class RestaurantImporter:
         if is_unchanged:
             self._report.unchanged_count += 1
             return None
-        return RowChange(line_number, restaurant_id, stored_values, new_values)
+        version = stored_values.get("version", 0) + 1
+        row = {**stored_values, **new_values, "id": restaurant_id, "version": version}
+        complete_row = build_complete_row(row | {"updated_at": self._now})
+        return RowChange(line_number, stored_values, complete_row)
 
     def _is_protected(self, stored_values: Values) -> bool:
         return bool(stored_values.get("is_edited_in_app")) and not self._should_overwrite
 
     async def _lock_updated_rows(self, changes: list[RowChange]) -> dict[uuid.UUID, Values]:
         """Lock only the rows that change, so that a long import does not block others' orders."""
-        updated_ids = [change.restaurant_id for change in changes if change.stored_values]
+        updated_ids = [change.stored_values["id"] for change in changes if change.stored_values]
         if not updated_ids:
             return {}
         condition = _build_any_condition("id", updated_ids)
@@ -188,33 +197,21 @@ class RestaurantImporter:
         current_rows = await self._lock_updated_rows(changes)
         rows, history_changes = [], []
         for change in changes:
-            current_values = current_rows.get(change.restaurant_id, {})
+            row = change.complete_row
+            current_values = current_rows.get(row["id"], {})
             if current_values != change.stored_values:
                 reason = "the restaurant changed during the import; import the file again"
                 self._report.reject_row(change.line_number, None, reason)
                 continue
-            rows.append(
-                {
-                    **current_values,
-                    **change.new_values,
-                    "id": change.restaurant_id,
-                    "version": current_values.get("version", 0) + 1,
-                    "updated_at": self._now,
-                }
-            )
-            history_changes.append(
-                RecordChange(
-                    str(change.restaurant_id),
-                    get_audited_values(current_values),
-                    get_audited_values(change.new_values),
-                )
-            )
+            rows.append(row)
+            old_values, new_values = get_audited_values(current_values), get_audited_values(row)
+            history_changes.append(RecordChange(str(row["id"]), old_values, new_values))
             if current_values:
                 self._report.updated_count += 1
             else:
                 self._report.created_count += 1
 
-        await upsert_restaurants(self._session, rows=rows)
+        await upsert_complete_rows(self._session, rows=rows)
         await record_changes(
             self._session,
             record_type=RecordType.RESTAURANT,

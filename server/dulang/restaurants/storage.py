@@ -55,11 +55,19 @@ async def upsert_restaurants(session: AsyncSession, *, rows: Sequence[Mapping[st
     attribute becomes its default or NULL, and an omitted `id` is generated. Ids must be distinct.
     """
     for start in range(0, len(rows), BATCH_SIZE):
-        batch = [
-            {"id": uuid.uuid4(), **DEFAULT_VALUES, **row, **_compute_derived_values(row)}
-            for row in rows[start : start + BATCH_SIZE]
-        ]
-        await session.execute(_build_upsert_statement(), {"rows": to_json(batch).decode()})
+        batch = [build_complete_row(row) for row in rows[start : start + BATCH_SIZE]]
+        await upsert_complete_rows(session, rows=batch)
+
+
+def build_complete_row(row: Mapping[str, Any]) -> dict[str, Any]:
+    """Add the defaults and the derived values to a row of `upsert_restaurants`."""
+    restaurant_id = row.get("id") or uuid.uuid4()
+    return {**DEFAULT_VALUES, **row, **_compute_derived_values(row), "id": restaurant_id}
+
+
+async def upsert_complete_rows(session: AsyncSession, *, rows: Sequence[Mapping[str, Any]]) -> None:
+    """Store results of `build_complete_row` with one statement."""
+    await session.execute(_build_upsert_statement(), {"rows": to_json(rows).decode()})
 
 
 async def save_restaurant(session: AsyncSession, *, restaurant: Restaurant) -> None:
