@@ -62,6 +62,11 @@ def _inline(value: int) -> ColumnElement[int]:
     return literal_column(str(int(value)), Integer)
 
 
+def _hide_limit(value: int) -> ColumnElement[int]:
+    """The planner takes an unknown limit for a tenth of the rows, so it reads an index in order."""
+    return select(_inline(value)).scalar_subquery()
+
+
 TIER = case(
     (match_terms(Restaurant.name_terms, "exact_name"), _inline(Tier.EXACT_NAME)),
     (match_terms(Restaurant.name_terms, "name_words"), _inline(Tier.NAME_WORDS)),
@@ -106,7 +111,7 @@ def build_sorting_statement(
         elif has_sorted_index:
             # Selects the name index. A table scan is slow for a country with few restaurants.
             lookup = lookup.order_by(Restaurant.sort_name)
-        lookup = lookup.fetch(_inline(max_match_count + 1), with_ties=is_nearest_first)
+        lookup = lookup.fetch(_hide_limit(max_match_count + 1), with_ties=is_nearest_first)
     matches = lookup.cte("matches")
     total = select(func.count().label("match_count")).select_from(matches).subquery()
     is_complete: Condition = true()
@@ -139,7 +144,7 @@ def build_nearest_statement(conditions: Conditions, limit: int, max_scan_count: 
         .add_columns(is_match.label("is_match"))
         .where(*(item for item in conditions if item in filters.POSITION_CONDITIONS))
         .order_by(filters.DISTANCE)
-        .fetch(_inline(max_scan_count), with_ties=True)
+        .fetch(_hide_limit(max_scan_count), with_ties=True)
         .subquery()
     )
     nearest = (
