@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { QueryBoundary } from '@/components/app/QueryBoundary';
 import { RoleGate } from '@/components/app/RoleGate';
-import { ReviewEditor } from '@/components/review/ReviewEditor';
+import { ReviewEditor } from '@/components/staff/review/ReviewEditor';
 import { Screen, StateView } from '@/components/ui';
 import { useContributionReview } from '@/hooks/useReviews';
 import { hasErrorStatus } from '@/services/api/errors';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { PaginatedList } from '@/components/app/PaginatedList';
 import { RoleGate } from '@/components/app/RoleGate';
-import { QUEUE_THUMBNAIL_SIZE, ReviewQueueCard } from '@/components/review/ReviewQueueCard';
+import { QUEUE_THUMBNAIL_SIZE, ReviewQueueCard } from '@/components/staff/review/ReviewQueueCard';
 import { Button, Screen, StateView } from '@/components/ui';
 import { flattenPages } from '@/hooks/useCursorQuery';
 import { useReviewQueue } from '@/hooks/useReviews';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { QueryBoundary } from '@/components/app/QueryBoundary';
 import { RoleGate } from '@/components/app/RoleGate';
-import { ProductEditor } from '@/components/productEditor/ProductEditor';
+import { ProductEditor } from '@/components/staff/products/ProductEditor';
 import { useStaffProduct } from '@/hooks/useStaffProducts';
 
 const TITLE = 'Product';

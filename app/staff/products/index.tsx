@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { PaginatedList } from '@/components/app/PaginatedList';
 import { RoleGate } from '@/components/app/RoleGate';
-import { ProductSummaryCard } from '@/components/productEditor/ProductSummaryCard';
+import { ProductSummaryCard } from '@/components/staff/products/ProductSummaryCard';
 import { IconButton, Screen, SearchField, StateView, UnderlineTabs } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useProductSearch } from '@/hooks/useStaffProducts';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { QueryBoundary } from '@/components/app/QueryBoundary';
 import { RoleGate } from '@/components/app/RoleGate';
-import { StaffRegistrationDetail } from '@/components/registrations/staff/StaffRegistrationDetail';
+import { StaffRegistrationDetail } from '@/components/staff/registrations/StaffRegistrationDetail';
 import { useStaffRegistration } from '@/hooks/useStaffRegistrations';
 
 const TITLE = 'Registration';

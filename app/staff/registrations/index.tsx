@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { RoleGate } from '@/components/app/RoleGate';
-import { StaffRegistrationList } from '@/components/registrations/staff/StaffRegistrationList';
+import { StaffRegistrationList } from '@/components/staff/registrations/StaffRegistrationList';
 
 export default function StaffRegistrationsRoute(): ReactElement {
   return (

@@ -6,8 +6,8 @@ import { RoleGate } from '@/components/app/RoleGate';
 import {
   STAFF_THUMBNAIL_SIZE,
   StaffRestaurantCard,
-} from '@/components/staffRestaurants/StaffRestaurantCard';
-import { StaffRestaurantFilterBar } from '@/components/staffRestaurants/StaffRestaurantFilterBar';
+} from '@/components/staff/restaurants/StaffRestaurantCard';
+import { StaffRestaurantFilterBar } from '@/components/staff/restaurants/StaffRestaurantFilterBar';
 import { IconButton, Screen, StateView } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useStaffRestaurants } from '@/hooks/useStaffRestaurants';

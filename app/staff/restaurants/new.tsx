@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { RoleGate } from '@/components/app/RoleGate';
-import { RestaurantForm } from '@/components/staffRestaurants/RestaurantForm';
+import { RestaurantForm } from '@/components/staff/restaurants/RestaurantForm';
 
 const TITLE = 'New restaurant';
 

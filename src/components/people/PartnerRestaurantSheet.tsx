@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { PaginationFooter } from '@/components/app/PaginationFooter';
-import { formatLocation } from '@/components/staffRestaurants/formatLocation';
+import { formatLocation } from '@/components/staff/restaurants/formatLocation';
 import { ListGroup, ListRow, ListSkeleton, SearchField, Sheet, StateView } from '@/components/ui';
 import { flattenPages } from '@/hooks/useCursorQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { QueryBoundary } from '@/components/app/QueryBoundary';
 import { RoleGate } from '@/components/app/RoleGate';
-import { RestaurantForm } from '@/components/staffRestaurants/RestaurantForm';
+import { RestaurantForm } from '@/components/staff/restaurants/RestaurantForm';
 import { useStaffRestaurant } from '@/hooks/useStaffRestaurants';
 
 const TITLE = 'Edit restaurant';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { QueryBoundary } from '@/components/app/QueryBoundary';
 import { RoleGate } from '@/components/app/RoleGate';
-import { RestaurantRecord } from '@/components/staffRestaurants/RestaurantRecord';
+import { RestaurantRecord } from '@/components/staff/restaurants/RestaurantRecord';
 import { useStaffRestaurant } from '@/hooks/useStaffRestaurants';
 
 const TITLE = 'Restaurant';

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { CurrentProductCard } from '@/components/productEditor/CurrentProductCard';
-import { ProductFields } from '@/components/productEditor/ProductFields';
-import { ProductFormErrors } from '@/components/productEditor/ProductFormErrors';
+import { CurrentProductCard } from '@/components/staff/products/CurrentProductCard';
+import { ProductFields } from '@/components/staff/products/ProductFields';
+import { ProductFormErrors } from '@/components/staff/products/ProductFormErrors';
 import { Button, ButtonRow, Screen, showConfirmationToast } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useApproveContribution } from '@/hooks/useReviews';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ErrorBanner } from '@/components/app/ErrorBanner';
 import { MutationDialog } from '@/components/app/MutationDialog';
 import { ProofSection } from '@/components/registrations/ProofSection';
-import { MAX_PROOF_NOTE_LENGTH, NoteSheet } from '@/components/registrations/staff/NoteSheet';
+import { MAX_PROOF_NOTE_LENGTH, NoteSheet } from '@/components/staff/registrations/NoteSheet';
 import { AddRow, Banner, Text } from '@/components/ui';
 import {
   useProofUpload,

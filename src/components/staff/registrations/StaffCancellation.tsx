@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { NoteSheet } from '@/components/registrations/staff/NoteSheet';
+import { NoteSheet } from '@/components/staff/registrations/NoteSheet';
 import { Button, showConfirmationToast } from '@/components/ui';
 import { useCancelRegistrationAsStaff } from '@/hooks/useStaffRegistrations';
 import type { StaffRegistration } from '@/services/staffRegistrations';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { MutationDialog } from '@/components/app/MutationDialog';
-import { MAX_PROOF_NOTE_LENGTH, NoteSheet } from '@/components/registrations/staff/NoteSheet';
-import { ScheduleSheet } from '@/components/registrations/staff/ScheduleSheet';
+import { MAX_PROOF_NOTE_LENGTH, NoteSheet } from '@/components/staff/registrations/NoteSheet';
+import { ScheduleSheet } from '@/components/staff/registrations/ScheduleSheet';
 import { showConfirmationToast } from '@/components/ui';
 import { useAdvanceRegistrations } from '@/hooks/useStaffRegistrations';
 import type { AdvanceRequest, StaffRegistration } from '@/services/staffRegistrations';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { ScheduleSheet } from '@/components/registrations/staff/ScheduleSheet';
+import { ScheduleSheet } from '@/components/staff/registrations/ScheduleSheet';
 import { Button, ListGroup, ListRow, showConfirmationToast } from '@/components/ui';
 import { useRescheduleRegistration } from '@/hooks/useStaffRegistrations';
 import { formatDate } from '@/utils/dates';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { PaginatedList } from '@/components/app/PaginatedList';
 import { RegistrationCard } from '@/components/registrations/RegistrationCard';
-import { AdvanceSheet } from '@/components/registrations/staff/AdvanceSheet';
-import { FarmListExport } from '@/components/registrations/staff/FarmListExport';
-import { RegistrationFilters } from '@/components/registrations/staff/RegistrationFilters';
+import { AdvanceSheet } from '@/components/staff/registrations/AdvanceSheet';
+import { FarmListExport } from '@/components/staff/registrations/FarmListExport';
+import { RegistrationFilters } from '@/components/staff/registrations/RegistrationFilters';
 import { Button, Checkbox, IconButton, Screen, StateView, Text } from '@/components/ui';
 import { flattenPages } from '@/hooks/useCursorQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
