@@ -89,7 +89,7 @@ test("an approval as doubtful shows the reviewer's reasons to a guest who scans"
   await guestPage.goto('/scan');
   await guestPage.getByLabel('Simulated barcode').fill(barcode);
   await guestPage.keyboard.press('Enter');
-  await expect(guestPage.getByText('Berry Chews')).toBeVisible();
+  await expect(guestPage.getByRole('heading', { name: 'Berry Chews' })).toBeVisible();
   await expect(guestPage.getByText('Doubtful', { exact: true })).toBeVisible();
   await expect(guestPage.getByText('The maker has not named the animal.')).toBeVisible();
 });
