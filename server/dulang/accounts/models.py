@@ -2,7 +2,7 @@ import uuid
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from dulang.core.countries import Country
@@ -21,6 +21,14 @@ class User(Base):
     __table_args__ = (
         CheckConstraint(
             "(role = 'partner') = (partner_restaurant_id IS NOT NULL)", name="partner_restaurant"
+        ),
+        # Staff search for any part of these.
+        Index(
+            None,
+            "email",
+            "display_name",
+            postgresql_using="gin",
+            postgresql_ops={"email": "gin_trgm_ops", "display_name": "gin_trgm_ops"},
         ),
     )
 

@@ -2,7 +2,7 @@ import uuid
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, Identity, Index, Text, Uuid
+from sqlalchemy import ForeignKey, Identity, Index, Text, Uuid, func
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -68,6 +68,16 @@ class Registration(Base):
     @property
     def is_performed(self) -> bool:
         return self.state in (RegistrationState.PERFORMED, RegistrationState.DISTRIBUTED)
+
+
+# The migration defines join_names, because array_to_string is not immutable and cannot be indexed.
+JOINED_NAMES = func.join_names(Registration.on_behalf_of, type_=Text)
+Index(
+    "ix_registrations_names",
+    JOINED_NAMES.label("names"),
+    postgresql_using="gin",
+    postgresql_ops={"names": "gin_trgm_ops"},
+)
 
 
 class RegistrationEvent(Base):

@@ -1,7 +1,7 @@
 import uuid
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Select, any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
@@ -9,7 +9,7 @@ from dulang.accounts.models import User
 from dulang.core.pagination import PageParameters, RowPage, fetch_page
 from dulang.payments.invoices import build_not_found_error, lock_invoices
 from dulang.payments.models import Invoice
-from dulang.registrations.models import Registration, RegistrationState
+from dulang.registrations.models import JOINED_NAMES, Registration, RegistrationState
 from dulang.registrations.schemas import RegistrationFilter
 
 MAX_NUMBER_DIGIT_COUNT = 9
@@ -93,9 +93,10 @@ def build_filter_conditions(filters: RegistrationFilter) -> list[ColumnElement[b
 def _build_search_condition(query: str) -> ColumnElement[bool]:
     if query.isdecimal() and len(query) <= MAX_NUMBER_DIGIT_COUNT:
         return Registration.id.in_(select(Invoice.id).filter_by(number=int(query)))
-    names = func.array_to_string(Registration.on_behalf_of, "\n")
     registrant_ids = select(User.id).where(User.display_name.icontains(query, autoescape=True))
-    return names.icontains(query, autoescape=True) | Registration.user_id.in_(registrant_ids)
+    # Unlike IN, ANY(ARRAY(...)) lets PostgreSQL use an index on each side of the OR.
+    is_registrant = Registration.user_id == any_(func.array(registrant_ids.scalar_subquery()))
+    return JOINED_NAMES.icontains(query, autoescape=True) | is_registrant
 
 
 async def count_registrations_awaiting_staff(session: AsyncSession) -> int:

@@ -40,6 +40,14 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_partner_restaurant_id"), "users", ["partner_restaurant_id"])
     op.create_index(op.f("ix_users_role"), "users", ["role"])
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_index(
+        op.f("ix_users_email_display_name"),
+        "users",
+        ["email", "display_name"],
+        postgresql_using="gin",
+        postgresql_ops={"email": "gin_trgm_ops", "display_name": "gin_trgm_ops"},
+    )
     op.create_table(
         "history_entries",
         sa.Column("id", sa.Integer(), sa.Identity(always=False), nullable=False),

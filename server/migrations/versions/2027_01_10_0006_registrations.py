@@ -7,6 +7,11 @@ from sqlalchemy.dialects import postgresql
 revision = "0006"
 down_revision = "0005"
 
+JOIN_NAMES_FUNCTION = r"""
+CREATE FUNCTION join_names(names text[]) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN array_to_string(names, E'\n')
+"""
+
 
 def upgrade() -> None:
     op.create_table(
@@ -63,6 +68,14 @@ def upgrade() -> None:
         "registrations",
         ["user_id", "created_at", "id"],
     )
+    op.execute(JOIN_NAMES_FUNCTION)
+    op.create_index(
+        "ix_registrations_names",
+        "registrations",
+        [sa.literal_column("join_names(on_behalf_of)").label("names")],
+        postgresql_using="gin",
+        postgresql_ops={"names": "gin_trgm_ops"},
+    )
     op.create_table(
         "registration_events",
         sa.Column("id", sa.Integer(), sa.Identity(always=False), nullable=False),
@@ -84,4 +97,5 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("registration_events")
     op.drop_table("registrations")
+    op.execute("DROP FUNCTION join_names")
     op.drop_table("service_offerings")
