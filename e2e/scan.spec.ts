@@ -71,7 +71,7 @@ test('an offline scan after a restart shows the saved product with its date', as
   await page.reload();
   await scanBarcode(page, SEEDED_BARCODES.doubtful);
   await expect(getStatusCard(page)).toContainText('Doubtful');
-  await expect(page.getByText(/You're offline\. Last updated: (Today|Yesterday)/)).toBeVisible();
+  await expect(page.getByText(/You're offline\. Last updated (today|yesterday)/)).toBeVisible();
 });
 
 test('an offline scan of an unsaved product succeeds on retry after reconnecting', async ({

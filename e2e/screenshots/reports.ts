@@ -36,5 +36,5 @@ test('staff reports', async ({ page, signIn }) => {
   await page.getByRole('button', { name: 'Resolve' }).click();
   await expect(page.getByText('Report resolved')).toBeVisible();
   await page.goto(`/staff/reports/${report!.id}`);
-  await captureScreen(page, 'staff-report-resolved', 'Resolved:');
+  await captureScreen(page, 'staff-report-resolved', /^Resolved .+ at /);
 });

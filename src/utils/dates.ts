@@ -29,15 +29,23 @@ export function formatDate(instant: Instant, utcOffsetMinutes?: number): string 
   return toMoment(instant, isCalendarDate ? undefined : utcOffsetMinutes).format(DATE_FORMAT);
 }
 
+/** "Today", "Yesterday" or "Tomorrow", else undefined. */
+function getRelativeDay(instant: Instant, utcOffsetMinutes?: number): string | undefined {
+  const today = toMoment(Date.now(), utcOffsetMinutes).startOf('day');
+  const dayOffset = toMoment(instant, utcOffsetMinutes).startOf('day').diff(today, 'days');
+  return ['Yesterday', 'Today', 'Tomorrow'][dayOffset + 1];
+}
+
 /** "Today, 12:30 pm", likewise for yesterday and tomorrow, else "31 Aug 2027, 12:30 pm". */
 export function formatDateTime(instant: Instant, utcOffsetMinutes?: number): string {
-  const absoluteFormat = `${DATE_FORMAT}, ${TIME_FORMAT}`;
-  return toMoment(instant, utcOffsetMinutes).calendar(null, {
-    lastDay: `[Yesterday], ${TIME_FORMAT}`,
-    sameDay: `[Today], ${TIME_FORMAT}`,
-    nextDay: `[Tomorrow], ${TIME_FORMAT}`,
-    lastWeek: absoluteFormat,
-    nextWeek: absoluteFormat,
-    sameElse: absoluteFormat,
-  });
+  const day = getRelativeDay(instant, utcOffsetMinutes) ?? formatDate(instant, utcOffsetMinutes);
+  return `${day}, ${formatTime(instant, utcOffsetMinutes)}`;
+}
+
+/** For use inside a sentence: "today at 12:30 pm", or "on 31 Aug 2027 at 12:30 pm". */
+export function formatDateTimePhrase(instant: Instant, utcOffsetMinutes?: number): string {
+  const day =
+    getRelativeDay(instant, utcOffsetMinutes)?.toLowerCase() ??
+    `on ${formatDate(instant, utcOffsetMinutes)}`;
+  return `${day} at ${formatTime(instant, utcOffsetMinutes)}`;
 }

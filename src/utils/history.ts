@@ -41,14 +41,19 @@ export function getAuthorLabel({ author, source }: HistoryEntry): string {
   return author.displayName ? `${author.displayName} (${author.email})` : author.email;
 }
 
-/** "Certifier: not set → MUIS" */
+/** "Certifier: JAKIM → MUIS", "Certifier set to MUIS" or "Certifier removed (was MUIS)". */
 export function describeFieldChange({ field, oldValue, newValue }: FieldChange): string {
   const label = FIELD_LABELS[field] ?? field;
-  return `${label}: ${formatValue(field, oldValue)} → ${formatValue(field, newValue)}`;
+  const oldText = formatValue(field, oldValue);
+  const newText = formatValue(field, newValue);
+  if (oldText === null) return `${label} set to ${newText}`;
+  return newText === null
+    ? `${label} removed (was ${oldText})`
+    : `${label}: ${oldText} → ${newText}`;
 }
 
-function formatValue(field: string, value: FieldChange['newValue']): string {
-  if (value === null) return 'not set';
+function formatValue(field: string, value: FieldChange['newValue']): string | null {
+  if (value === null) return null;
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (field === 'cert_expiry') return formatDate(value);
   return ENUM_FIELDS.includes(field) ? (ENUM_LABELS[value] ?? value) : value;

@@ -173,7 +173,7 @@ describe('an online scan', () => {
     const app = await renderScanner({ replies: { [PRODUCT_ROUTE]: failConnection } });
     await scanBarcode();
     await app.pressButton('See saved result');
-    expect(await screen.findByText(/Last updated: 4 Mar 2020/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Last updated on 4 Mar 2020/)).toBeOnTheScreen();
   });
 });
 
@@ -208,7 +208,7 @@ describe('an offline scan', () => {
     await app.restart('/scan', { isOnline: false });
     await scanBarcode();
     expect(await screen.findByText('Doubtful')).toBeOnTheScreen();
-    expect(screen.getByText(/Last updated: Today/)).toBeOnTheScreen();
+    expect(screen.getByText(/Last updated today/)).toBeOnTheScreen();
   });
 
   test('keeps an unsaved barcode in the history, which looks it up later', async () => {

@@ -1,4 +1,10 @@
-import { formatDate, formatDateTime, formatTime, formatTimeOfDay } from '@/utils/dates';
+import {
+  formatDate,
+  formatDateTime,
+  formatDateTimePhrase,
+  formatTime,
+  formatTimeOfDay,
+} from '@/utils/dates';
 
 // 11:30 pm on 30 August in Singapore, and already 31 August in Tokyo.
 const NOW = '2027-08-30T15:30:00Z';
@@ -29,4 +35,11 @@ test.each([
   ['2027-08-27T04:30:00Z', 480, '27 Aug 2027, 12:30 pm'],
 ])('%s at offset %i is "%s"', (instant, utcOffsetMinutes, expected) => {
   expect(formatDateTime(instant, utcOffsetMinutes)).toBe(expected);
+});
+
+test.each([
+  ['2027-08-30T16:15:00Z', 'tomorrow at 12:15 am'],
+  ['2027-08-27T04:30:00Z', 'on 27 Aug 2027 at 12:30 pm'],
+])('%s in a sentence is "%s"', (instant, expected) => {
+  expect(formatDateTimePhrase(instant, 480)).toBe(expected);
 });

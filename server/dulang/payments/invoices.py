@@ -102,7 +102,7 @@ def build_not_found_error(invoice_id: uuid.UUID) -> NotFoundError:
     """Build the one error for a missing row and another user's, so they are indistinguishable."""
     return NotFoundError(
         code="purchase_not_found",
-        message="We couldn't find that in your account.",
+        message="We couldn't find this order or registration.",
         detail=f"no order or registration with id={invoice_id} is visible to the caller",
     )
 

@@ -4,7 +4,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Banner } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { formatDateTime } from '@/utils/dates';
+import { formatDateTimePhrase } from '@/utils/dates';
 
 import { OfflineBanner } from './OfflineBanner';
 
@@ -21,7 +21,7 @@ export function StaleDataBanner({ query, style }: StaleDataBannerProps): ReactEl
   // Placeholder data has no fetch time.
   if (query.dataUpdatedAt === 0 || (isOnline && !query.isRefetchError)) return null;
 
-  const message = `Last updated: ${formatDateTime(query.dataUpdatedAt)}.`;
+  const message = `Last updated ${formatDateTimePhrase(query.dataUpdatedAt)}.`;
   return (
     <View style={style}>
       {isOnline ? (

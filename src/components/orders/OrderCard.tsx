@@ -39,7 +39,7 @@ export function OrderCard({ order }: OrderCardProps): ReactElement {
             (isRefundOwed(order) ? (
               <Badge tone="info" label="Refund on its way" />
             ) : (
-              <Badge tone="success" label="Refunded" />
+              <Badge icon="return-down-back" label="Refunded" />
             ))}
         </BadgeRow>
       </ListRow>

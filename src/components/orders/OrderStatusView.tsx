@@ -12,10 +12,11 @@ import { OrderPaymentSheet } from '@/components/orders/OrderPaymentSheet';
 import { PickupCodeCard } from '@/components/orders/PickupCodeCard';
 import { RefundStatus } from '@/components/payments/RefundStatus';
 import { Button, ListGroup, ListRow, Screen, Text, Thumbnail, Timeline } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePayment } from '@/hooks/usePayment';
 import type { Order } from '@/services/orders';
 import { SPACING } from '@/theme';
-import { formatDateTime } from '@/utils/dates';
+import { formatDateTime, formatDateTimePhrase } from '@/utils/dates';
 import { buildOrderTimeline, isOrderActive, summarizeOrder } from '@/utils/orderStatus';
 
 interface OrderStatusViewProps {
@@ -34,6 +35,7 @@ export function OrderStatusView({ order, query }: OrderStatusViewProps): ReactEl
     onPaid: () => void query.refetch(),
   });
   const { title, explanation, illustration, tint } = summarizeOrder(order);
+  const isLargeText = useIsLargeText();
   const pickupText = formatDateTime(order.pickupAt, order.utcOffsetMinutes);
 
   function renderFooter(): ReactElement {
@@ -56,11 +58,11 @@ export function OrderStatusView({ order, query }: OrderStatusViewProps): ReactEl
     <Screen title={`Order ${order.number}`} onRefresh={query.refetch} footer={renderFooter()}>
       <StaleDataBanner query={query} />
       <View style={styles.summary}>
-        <Thumbnail illustration={illustration} tint={tint} size={72} />
+        {!isLargeText && <Thumbnail illustration={illustration} tint={tint} size={72} />}
         <View aria-live="polite" style={styles.summaryText}>
           <Text variant="title">{title}</Text>
           <Text variant="caption" tone="secondary">
-            Pickup: {pickupText}
+            Pickup {formatDateTimePhrase(order.pickupAt, order.utcOffsetMinutes)}
           </Text>
         </View>
       </View>

@@ -6,7 +6,7 @@ import { OrderStateBadge } from '@/components/orders/OrderStateBadge';
 import { Badge, Button, ButtonRow, Card, Text } from '@/components/ui';
 import type { OrderAction, PartnerOrder } from '@/services/partnerOrders';
 import { SPACING } from '@/theme';
-import { formatDateTime, formatTime } from '@/utils/dates';
+import { formatDateTimePhrase, formatTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 import { describeOrderEnding } from '@/utils/orderEnding';
 
@@ -41,7 +41,7 @@ function formatPickup({ pickupAt, utcOffsetMinutes }: PartnerOrder): string {
   const isToday = moment(pickupAt).utcOffset(utcOffsetMinutes).isSame(moment(), 'day');
   return isToday
     ? `Pickup ${formatTime(pickupAt, utcOffsetMinutes)}`
-    : `Pickup: ${formatDateTime(pickupAt, utcOffsetMinutes)}`;
+    : `Pickup ${formatDateTimePhrase(pickupAt, utcOffsetMinutes)}`;
 }
 
 export function ConsoleOrderCard({

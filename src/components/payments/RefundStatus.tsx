@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
 import type { Refund } from '@/services/payments';
-import { formatDateTime } from '@/utils/dates';
+import { formatDateTimePhrase } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
 interface RefundStatusProps {
@@ -27,7 +27,7 @@ export function RefundStatus({ refunds }: RefundStatusProps): ReactElement {
             key={id}
             tone="success"
             title={`${formatMoney(amountCents)} refunded.`}
-            message={`${REASON_TEXTS[reason]}Sent back to your payment method: ${formatDateTime(refundedAt)}. Your bank may take a few days to show it.`}
+            message={`${REASON_TEXTS[reason]}Sent back to your payment method ${formatDateTimePhrase(refundedAt)}. Your bank may take a few days to show it.`}
           />
         ) : (
           <Banner

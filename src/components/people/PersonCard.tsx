@@ -17,7 +17,7 @@ export const PERSON_THUMBNAIL_SIZE = 56;
 
 const ROLE_ARTWORK = {
   customer: { illustration: 'person', tint: 'blue' },
-  partner: { illustration: 'store', tint: 'peach' },
+  partner: { illustration: 'takeaway', tint: 'peach' },
   staff: { illustration: 'key', tint: 'purple' },
 } as const;
 

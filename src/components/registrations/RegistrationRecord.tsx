@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListGroup, ListRow, SectionHeader, Timeline } from '@/components/ui';
 import type { Registration } from '@/services/registrations';
-import { formatDateTime } from '@/utils/dates';
+import { formatDateTime, formatDateTimePhrase } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 import { buildRegistrationTimeline, formatShares, getEventTime } from '@/utils/registrations';
 
@@ -24,7 +24,7 @@ export function RegistrationRecord({ registration }: RegistrationRecordProps): R
         {intentionNote ? <ListRow title="Intention" subtitle={intentionNote} /> : null}
         <ListRow
           title="Akad wakalah"
-          subtitle={`The farm was appointed as agent: ${formatDateTime(wakalahAgreedAt)}`}
+          subtitle={`The farm was appointed as agent ${formatDateTimePhrase(wakalahAgreedAt)}`}
         />
         <ListRow
           title="Distribution in Bandung"

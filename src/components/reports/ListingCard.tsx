@@ -36,8 +36,8 @@ export function ListingCard({ report }: ListingCardProps): ReactElement {
       <ListingBadges report={report} />
       {restaurant?.certifier ? (
         <Text variant="caption" tone="secondary">
-          Certifier: {restaurant.certifier}
-          {restaurant.certExpiry && ` · Expiry: ${formatDate(restaurant.certExpiry)}`}
+          {restaurant.certifier}
+          {restaurant.certExpiry && ` · valid until ${formatDate(restaurant.certExpiry)}`}
         </Text>
       ) : null}
       <Button

@@ -19,7 +19,7 @@ import {
 import { useCloseReport } from '@/hooks/useReports';
 import { REPORT_REASON_LABELS } from '@/schemas/report';
 import type { Report, ReportDecision } from '@/services/reports';
-import { formatDateTime } from '@/utils/dates';
+import { formatDateTime, formatDateTimePhrase } from '@/utils/dates';
 
 interface ReportDetailProps {
   title: string;
@@ -75,8 +75,8 @@ export function ReportDetail({ title, report, query }: ReportDetailProps): React
       {closedAt && (
         <Banner
           tone={state === 'resolved' ? 'success' : 'neutral'}
-          title={state === 'resolved' ? 'Resolved:' : 'Dismissed:'}
-          message={formatDateTime(closedAt)}
+          title={state === 'resolved' ? 'Resolved' : 'Dismissed'}
+          message={`${formatDateTimePhrase(closedAt)}.`}
         />
       )}
       <Card raised>

@@ -75,5 +75,5 @@ test('a list that is offline says when it was last updated', async () => {
   await screen.findByText('Farid');
   await app.setOnline(false);
 
-  expect(screen.getByText(/Last updated: Today, /)).toBeVisible();
+  expect(screen.getByText(/Last updated today at /)).toBeVisible();
 });

@@ -21,7 +21,8 @@ function renderHistory(overrides) {
 
 test.each([
   ['halal_type', 'certified', 'muslim_friendly', 'Halal status: Halal certified → Muslim-friendly'],
-  ['cert_expiry', null, '2027-08-31', 'Certificate expiry: not set → 31 Aug 2027'],
+  ['cert_expiry', null, '2027-08-31', 'Certificate expiry set to 31 Aug 2027'],
+  ['certifier', 'MUIS', null, 'Certifier removed (was MUIS)'],
   ['serves_alcohol', false, true, 'Serves alcohol: No → Yes'],
 ])('a change to %s is shown in words', async (field, oldValue, newValue, expectedText) => {
   await renderHistory({ changes: [{ field, oldValue, newValue }] });

@@ -15,7 +15,7 @@ interface RefundDetailsProps {
 }
 
 const REASON_LABELS: Record<StaffRefund['reason'], string> = {
-  cancelled: 'Did not go ahead',
+  cancelled: 'Purchase did not go ahead',
   duplicate_payment: 'Paid twice',
   late_payment: 'Paid too late',
   wrong_amount: 'Wrong amount paid',

@@ -13,7 +13,7 @@ import {
   type TimelineStep,
 } from '@/components/ui';
 import type { StaffOrder } from '@/services/staffOrders';
-import { formatDateTime } from '@/utils/dates';
+import { formatDateTime, formatDateTimePhrase } from '@/utils/dates';
 import { describeOrderEnding } from '@/utils/orderEnding';
 import { ORDER_STATE_LABELS } from '@/utils/orderStatus';
 
@@ -52,7 +52,7 @@ export function StaffOrderDetails({ order }: StaffOrderDetailsProps): ReactEleme
         <ListRow icon="person-outline" title={order.customerEmail ?? 'Deleted account'} />
         <ListRow
           icon="time-outline"
-          title={`Pickup: ${formatDateTime(order.pickupAt, order.utcOffsetMinutes)}`}
+          title={`Pickup ${formatDateTimePhrase(order.pickupAt, order.utcOffsetMinutes)}`}
         />
       </ListGroup>
       <OrderLines order={order} />
