@@ -6,10 +6,10 @@ import { Dimensions } from 'react-native';
  */
 export function simulateFontScale(fontScale: number): void {
   const style = document.createElement('style');
-  // Icons are glyphs, but they keep their size on a phone.
+  // On a phone, icons keep their size, and the system sizes the header's title.
   style.textContent = `
     body { text-size-adjust: ${fontScale * 100}% }
-    [style*="font-family: ionicons"] { text-size-adjust: 100% }`;
+    [style*="font-family: ionicons"], h1[aria-level="1"] { text-size-adjust: 100% }`;
   document.head.append(style);
 
   Dimensions.get('window').fontScale = fontScale;

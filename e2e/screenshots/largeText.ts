@@ -12,8 +12,11 @@ const PERSON_NAME = 'Nur Aisyah Humaira binti Muhammad Abdul Rahman Al-Haddad Zi
 
 test.use({ isMobile: true });
 
-test.beforeEach(async ({ context }) => {
-  await context.addInitScript(() => localStorage.setItem('dulang.fontScale', '2'));
+test.beforeEach(async ({ page }) => {
+  await page.addInitScript(() => {
+    // The initial about:blank has no localStorage.
+    if (location.protocol === 'http:') localStorage.setItem('dulang.fontScale', '2');
+  });
 });
 
 test('browsing', async ({ page, signIn }) => {
@@ -46,7 +49,7 @@ test('ordering', async ({ page, signIn }) => {
   const order = await createPaidOrder(customer, shop);
   await advanceOrder(shop.partner, order.id, 'ready');
   await page.goto(`/orders/${order.id}`);
-  await captureScreen(page, 'large-text-order', 'Show this code');
+  await captureScreen(page, 'large-text-order', /^\d{3} \d{3}$/);
 });
 
 test('the partner console', async ({ page, signIn }) => {

@@ -50,7 +50,8 @@ test('a restaurant and its form', async ({ page, signIn }) => {
   });
   await signIn({ role: 'staff' });
   await page.goto(`/staff/restaurants/${restaurant.id}`);
-  await captureScreen(page, 'staff-restaurant', 'History');
+  await page.getByText('History').waitFor();
+  await captureScreen(page, 'staff-restaurant');
 
   await getButton(page, 'Edit details').click();
   await captureScreen(page, 'staff-restaurant-form');

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, IllustrationPanel, Text } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { User } from '@/stores/sessionStore';
 import { COLORS, SPACING } from '@/theme';
 
@@ -16,6 +17,7 @@ export function ProfileCard({ user }: ProfileCardProps): ReactElement {
   const name = user.displayName ?? 'Add your name';
   // Destructuring reads a whole code point, which indexing does not.
   const [initial = ''] = user.displayName ?? user.email;
+  const isLargeText = useIsLargeText();
 
   return (
     <Card
@@ -24,11 +26,13 @@ export function ProfileCard({ user }: ProfileCardProps): ReactElement {
       onPress={() => router.push('/profile')}
     >
       <View style={styles.row}>
-        <IllustrationPanel tint="yellow" style={styles.avatar}>
-          <Text variant="nameLarge" role="none" maxFontSizeMultiplier={1}>
-            {initial.toUpperCase()}
-          </Text>
-        </IllustrationPanel>
+        {!isLargeText && (
+          <IllustrationPanel tint="yellow" style={styles.avatar}>
+            <Text variant="nameLarge" role="none" maxFontSizeMultiplier={1}>
+              {initial.toUpperCase()}
+            </Text>
+          </IllustrationPanel>
+        )}
         <View style={styles.text}>
           <Text variant="name">{name}</Text>
           <Text variant="caption" tone="secondary" numberOfLines={1}>

@@ -18,8 +18,6 @@ export function PickupCodeCard({ code }: PickupCodeCardProps): ReactElement {
         variant="display"
         tone="inverse"
         align="center"
-        numberOfLines={1}
-        adjustsFontSizeToFit
         // Read digit by digit, not as two numbers.
         accessibilityLabel={[...code].join(' ')}
       >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider, Icon, Text } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Product } from '@/services/products';
 import { SPACING, TONES } from '@/theme';
 import { formatConfidenceNote, formatStatusSummary } from '@/utils/productText';
@@ -15,12 +16,19 @@ interface ProductStatusCardProps {
 /** The answer at a glance, above how sure it is. */
 export function ProductStatusCard({ product, status }: ProductStatusCardProps): ReactElement {
   const { label, icon, tone } = PRODUCT_STATUS_APPEARANCES[status];
+  const isLargeText = useIsLargeText();
 
   return (
     <Card raised padded={false} aria-label="Halal status">
-      <View style={[styles.status, { backgroundColor: TONES[tone].background }]}>
+      <View
+        style={[
+          styles.status,
+          !isLargeText && styles.row,
+          { backgroundColor: TONES[tone].background },
+        ]}
+      >
         <Icon name={icon} size={40} tone={tone} />
-        <View style={styles.statusText}>
+        <View style={!isLargeText && styles.statusText}>
           <Text variant="title" tone={tone}>
             {label}
           </Text>
@@ -36,7 +44,8 @@ export function ProductStatusCard({ product, status }: ProductStatusCardProps): 
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
+  status: { gap: SPACING.md, padding: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
   statusText: { flex: 1 },
   note: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });
