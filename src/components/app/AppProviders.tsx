@@ -5,8 +5,7 @@ import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { ToastHost } from '@/components/ui';
-import { SheetProvider } from '@/components/ui/SheetLayers';
+import { SheetProvider, ToastHost } from '@/components/ui';
 import { clearUserQueries, queryClient } from '@/services/api/queryClient';
 import { createQueryPersistOptions } from '@/services/api/queryPersistence';
 import { selectSessionOwner, useSessionStore } from '@/stores/sessionStore';

@@ -30,6 +30,7 @@ export { SearchField, SearchFieldButton } from './SearchField';
 export { SectionHeader } from './SectionHeader';
 export { SelectField } from './SelectField';
 export { Sheet } from './Sheet';
+export { SheetProvider } from './SheetLayers';
 export { Shelf } from './Shelf';
 export { Skeleton } from './Skeleton';
 export { StateView } from './StateView';
