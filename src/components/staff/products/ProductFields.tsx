@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { Banner, FormTextField } from '@/components/ui';
 import { useAutomaticReasons, type ProductForm } from '@/hooks/useAutomaticReasons';
 import type { MachineHints } from '@/services/reviews';
+import type { ProductStatus } from '@/utils/productStatus';
 
 import { ReasonsField } from './ReasonsField';
 import { StatusField } from './StatusField';
@@ -32,6 +33,15 @@ export function ProductFields({
   );
   // The suggested status describes the text that was read, and no other.
   const isHintedText = ingredientText !== '' && ingredientText === hints?.ingredientText;
+
+  /** A note that vouched for a certificate would overstate any other status. Typing is kept. */
+  function clearCertificateNote(status: ProductStatus): void {
+    const { certifier, confidenceNote } = form.formState.defaultValues ?? {};
+    const isNoteUnedited = form.getValues('confidenceNote') === confidenceNote;
+    if (certifier && status !== 'certified' && isNoteUnedited) {
+      form.setValue('confidenceNote', '', { shouldDirty: true });
+    }
+  }
 
   return (
     <>
@@ -77,6 +87,7 @@ export function ProductFields({
         control={control}
         flags={check.data?.flags ?? []}
         suggestedStatus={isHintedText ? hints.suggestedStatus : undefined}
+        onSelect={clearCertificateNote}
       />
       <FormTextField
         control={control}

@@ -14,10 +14,16 @@ interface StatusFieldProps {
   flags: IngredientCheck['flags'];
   /** Marked, but never selected. */
   suggestedStatus?: ProductStatus;
+  onSelect: (status: ProductStatus) => void;
 }
 
 /** The Halal status, with the certificate's details when it is certified. */
-export function StatusField({ control, flags, suggestedStatus }: StatusFieldProps): ReactElement {
+export function StatusField({
+  control,
+  flags,
+  suggestedStatus,
+  onSelect,
+}: StatusFieldProps): ReactElement {
   const { field } = useController({ control, name: 'status', rules: { deps: ['reasons'] } });
   const { field: expiry } = useController({ control, name: 'certExpiry' });
   const prohibitedNames = flags
@@ -39,7 +45,10 @@ export function StatusField({ control, flags, suggestedStatus }: StatusFieldProp
               icon={icon}
               iconTone={tone}
               selected={field.value === status}
-              onPress={() => field.onChange(status)}
+              onPress={() => {
+                field.onChange(status);
+                onSelect(status);
+              }}
             />
           );
         })}
