@@ -2,6 +2,7 @@ import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/r
 
 import { hasErrorStatus } from '@/services/api/errors';
 import { queryClient } from '@/services/api/queryClient';
+import { PUBLIC_QUERY } from '@/services/api/queryPersistence';
 import { fetchProduct, type Product } from '@/services/products';
 import { useIsHydrated } from '@/stores/persistence';
 import { findProductSnapshot, useScanHistoryStore } from '@/stores/scanHistoryStore';
@@ -30,6 +31,7 @@ function createProductQueryOptions(barcode: string): UseQueryOptions<Product> {
   return {
     queryKey: [...PRODUCTS_QUERY_KEY, barcode],
     queryFn: ({ signal }) => fetchAndSaveProduct(barcode, signal),
+    ...PUBLIC_QUERY,
   };
 }
 

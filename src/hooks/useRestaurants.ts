@@ -10,7 +10,7 @@ import { useEffect } from 'react';
 
 import type { MapRegion } from '@/adapters/map/map';
 import { useCursorQuery, type CursorQueryResult } from '@/hooks/useCursorQuery';
-import { PUBLIC_PERSISTENCE } from '@/services/api/queryPersistence';
+import { PUBLIC_PERSISTENCE, PUBLIC_QUERY } from '@/services/api/queryPersistence';
 import type { Schemas } from '@/services/api/types';
 import {
   fetchCuisines,
@@ -88,6 +88,7 @@ export function useRestaurant(id: string, staleTime = 0): UseQueryResult<Restaur
     initialData: () => findSnapshot(queryClient, id)?.restaurant,
     initialDataUpdatedAt: () => findSnapshot(queryClient, id)?.fetchedAt,
     staleTime,
+    ...PUBLIC_QUERY,
   });
 
   const { data: restaurant, dataUpdatedAt: fetchedAt } = query;

@@ -36,11 +36,11 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Drops every query except those that use PUBLIC_PERSISTENCE. */
+/** Drops every query except those that use PUBLIC_QUERY or PUBLIC_PERSISTENCE. */
 export function clearUserQueries(): void {
   queryClient.getMutationCache().clear();
   // Unlike removeQueries, a reset also empties the screens that are showing the data.
-  void queryClient.resetQueries({ predicate: (query) => query.meta?.persistence !== 'public' });
+  void queryClient.resetQueries({ predicate: (query) => !query.meta?.isPublic });
   // A reset restores `initialData`, which for an order holds its pickup code.
   queryClient.removeQueries({ predicate: (query) => query.meta?.persistence === 'user' });
 }

@@ -11,7 +11,7 @@ import { MAX_STORED_CHARACTER_COUNT } from '@/stores/persistence';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { persistence?: 'public' | 'user' };
+    queryMeta: { persistence?: 'public' | 'user'; isPublic?: boolean };
   }
 }
 
@@ -23,8 +23,14 @@ const MAX_QUERY_COUNT = 150;
 // A restored list refetches each of its pages in turn.
 const MAX_PAGE_COUNT = 5;
 
+/** Spread into a public query with `initialData`, to which a sign-out would otherwise revert it. */
+export const PUBLIC_QUERY = { meta: { isPublic: true } } as const;
+
 /** Spread into a query's options to keep its data across restarts and sign-outs. */
-export const PUBLIC_PERSISTENCE = { meta: { persistence: 'public' }, gcTime: Infinity } as const;
+export const PUBLIC_PERSISTENCE = {
+  meta: { persistence: 'public', isPublic: true },
+  gcTime: Infinity,
+} as const;
 
 /** Spread into a query's options to keep its data across restarts, until its user signs out. */
 export const USER_PERSISTENCE = { meta: { persistence: 'user' }, gcTime: Infinity } as const;
