@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CartCard } from '@/components/checkout/CartCard';
 import { HomeTiles } from '@/components/home/HomeTiles';
 import { SavedShelf } from '@/components/home/SavedShelf';
 import { ActiveOrderCard } from '@/components/orders/ActiveOrderCard';
@@ -39,6 +40,7 @@ export default function HomeRoute(): ReactElement {
       </View>
       <SearchFieldButton placeholder="Search Halal restaurants" onPress={openSearch} />
       <ActiveOrderCard />
+      <CartCard />
       <HomeTiles country={country} />
       <RecentScans />
       <SavedShelf />

@@ -1,8 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { useCartStore } from '@/stores/cartStore';
 import { useSavedRestaurantsStore } from '@/stores/savedRestaurantsStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
+import { buildCart, buildMenuReplies } from '../../support/menus';
+import {
+  buildCertifiedProduct,
+  buildProduct,
+  PRODUCT_ROUTE,
+  seedScan,
+} from '../../support/products';
 import { buildUser } from '../../support/users';
 import {
   createLocatedAdapters,
@@ -108,4 +116,26 @@ test('offline, the saved restaurants carry the date of their details', async () 
   await renderDirectory('/', { isOnline: false });
 
   expect(await screen.findByText(/Showing details saved on 10 Mar 2020/)).toBeOnTheScreen();
+});
+
+test('a saved cart opens Checkout', async () => {
+  useCartStore.getState().setCart(buildCart());
+  const app = await renderDirectory('/', { replies: buildMenuReplies() });
+  await pressControl(app, 'button', /^Your cart/);
+
+  expect(app.getPathname()).toBe('/checkout');
+});
+
+test('signing out offline does not revert a corrected product status', async () => {
+  seedScan(buildCertifiedProduct(), Date.parse('2020-03-10T12:00:00Z'));
+  const app = await renderDirectory('/', {
+    user: buildUser(),
+    replies: { [PRODUCT_ROUTE]: buildProduct({ status: 'likely_not_halal' }) },
+  });
+  await screen.findByText('Likely not Halal');
+  await app.setOnline(false);
+  await act(async () => useSessionStore.getState().endSession());
+  await pressControl(app, 'button', /Fruit Gummies/);
+
+  expect(await screen.findByText(/^Our reviewer flagged/)).toBeOnTheScreen();
 });
