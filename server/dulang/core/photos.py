@@ -15,7 +15,7 @@ MAX_PHOTO_EDGE = 1600
 MAX_PHOTO_PIXEL_COUNT = 4_200_000
 JPEG_QUALITY = 85
 
-# Decoding takes up to 16 bytes a pixel, so the thread count bounds the process's memory.
+# Decoding holds several copies of a photo, so the thread count bounds the process's memory.
 decoding_executor = ThreadPoolExecutor(max_workers=1)
 
 
@@ -29,7 +29,7 @@ async def read_uploaded_photo(upload: UploadFile) -> bytes:
 
 def _encode_photo(file: BinaryIO) -> bytes:
     try:
-        with Image.open(file, formats=["JPEG", "PNG", "WEBP"]) as image:
+        with Image.open(file, formats=["JPEG", "PNG"]) as image:
             # Opening reads only the header, so this check precedes the allocation.
             if image.width * image.height > MAX_PHOTO_PIXEL_COUNT:
                 raise Image.DecompressionBombError
@@ -41,7 +41,7 @@ def _encode_photo(file: BinaryIO) -> bytes:
         raise InvalidInputError(
             code="invalid_photo",
             message="We couldn't open that photo. Take it again or choose another.",
-            detail=f"photo is not a complete JPEG, PNG or WebP file: {type(error).__name__}",
+            detail=f"photo is not a complete JPEG or PNG file: {type(error).__name__}",
         ) from error
 
     # Pillow would otherwise copy the JPEG comment and XMP data.
