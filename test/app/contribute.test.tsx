@@ -86,7 +86,7 @@ test('the barcode can be scanned after the camera is allowed', async () => {
   const app = await openForm('');
 
   await app.events.press(screen.getByRole('button', { name: 'Scan the barcode' }));
-  await app.events.press(await screen.findByRole('button', { name: 'Allow camera' }));
+  await app.pressControl('Allow camera');
   fireEvent(await screen.findByLabelText('Camera preview'), 'scan', '036000291452');
 
   expect(screen.getByLabelText('Barcode')).toHaveDisplayValue('0036000291452');

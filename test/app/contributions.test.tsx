@@ -21,7 +21,7 @@ function openList(overrides = {}) {
 }
 
 async function confirmDeletion(app) {
-  await app.events.press(await screen.findByRole('button', { name: 'Delete' }));
+  await app.pressControl('Delete');
   await app.events.press(screen.getByRole('button', { name: 'Delete photos' }));
 }
 

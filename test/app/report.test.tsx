@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createErrorReply } from '../support/fakeNetwork';
+import { createErrorReply, withholdReply } from '../support/fakeNetwork';
 import { BARCODE } from '../support/products';
 import { renderApp } from '../support/render';
 
@@ -63,7 +63,7 @@ test('shows a refusal and keeps the form', async () => {
 });
 
 test('ignores a second press while the request is pending', async () => {
-  const app = await renderForm(PRODUCT_URL, () => new Promise(() => {}));
+  const app = await renderForm(PRODUCT_URL, withholdReply);
   await app.chooseReason('The name is wrong');
   await app.submitForm();
   await app.submitForm();

@@ -34,8 +34,8 @@ test('lists a barcode that was not in the database', async () => {
 test('clears the history after confirmation, also across a restart', async () => {
   seedScan(buildProduct());
   const app = await renderApp('/scans');
-  await app.events.press(await screen.findByRole('button', { name: 'Clear' }));
-  await app.events.press(await screen.findByRole('button', { name: 'Clear history' }));
+  await app.pressControl('Clear');
+  await app.pressControl('Clear history');
   expect(await screen.findByText('No scans yet')).toBeOnTheScreen();
   await app.restart('/scans');
   expect(await screen.findByText('No scans yet')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { useSessionStore } from '@/stores/sessionStore';
 
-import { createErrorReply, failConnection } from '../support/fakeNetwork';
+import { createErrorReply, failConnection, withholdReply } from '../support/fakeNetwork';
 import { advanceTime, renderApp } from '../support/render';
 import { buildUser } from '../support/users';
 
@@ -46,7 +46,7 @@ test('an invalid address is refused without a request', async () => {
 test.each([
   ['an SMTP failure', createErrorReply(503, "We couldn't send the email."), /couldn't send/],
   ['an unreachable server', failConnection, /can't reach Dulang/],
-  ['a timeout', () => new Promise(() => {}), /taking too long/],
+  ['a timeout', withholdReply, /taking too long/],
 ])('%s shows a retry message', async (_, reply, expectedMessage) => {
   await submitEmail('aisyah@example.com', { 'POST /auth/request-code': reply });
   await advanceTime(10_000);

@@ -5,7 +5,7 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { changeAppState } from '../support/changeAppState';
 import { createContributionServer, enqueuePhoto } from '../support/contributions';
 import { createFakeAdapters } from '../support/fakeAdapters';
-import { createErrorReply, failConnection } from '../support/fakeNetwork';
+import { createErrorReply, failConnection, withholdReply } from '../support/fakeNetwork';
 import { advanceTime, renderApp } from '../support/render';
 import { buildUser } from '../support/users';
 
@@ -31,7 +31,7 @@ async function reconnect(app) {
 }
 
 async function deleteContribution(app) {
-  await app.events.press(await screen.findByRole('button', { name: 'Delete' }));
+  await app.pressControl('Delete');
   await app.events.press(screen.getByRole('button', { name: 'Delete photos' }));
   await advanceTime(100);
 }
@@ -91,7 +91,7 @@ test('Retry uploads a failed contribution', async () => {
   await reconnect(app);
   app.network.setReplies(app.server.replies);
 
-  await app.events.press(await screen.findByRole('button', { name: 'Retry' }));
+  await app.pressControl('Retry');
 
   expect(await screen.findByText('Uploaded')).toBeVisible();
 });
@@ -191,7 +191,7 @@ describe('after a lost response', () => {
 });
 
 test('deleting during an upload aborts it and leaves nothing anywhere', async () => {
-  const app = await openQueue(['a'], { [UPLOAD_A]: () => new Promise(() => {}) });
+  const app = await openQueue(['a'], { [UPLOAD_A]: withholdReply });
   await reconnect(app);
   expect(screen.getByText('Uploading')).toBeVisible();
 

@@ -26,6 +26,11 @@ export function failConnection(): never {
   throw new TypeError('Network request failed');
 }
 
+/** Use as a reply to simulate a server that never answers. */
+export function withholdReply() {
+  return new Promise(() => {});
+}
+
 export function createPage<Item>(items: Item[], nextCursor: string | null = null) {
   return { items, nextCursor };
 }

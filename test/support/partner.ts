@@ -1,4 +1,3 @@
-import type { MenuItem } from '@/services/menus';
 import type { ConsoleGroup, ConsoleSummary, PartnerOrder } from '@/services/partnerOrders';
 
 import { createPage, type RecordedRequest, type Replies } from './fakeNetwork';
@@ -32,19 +31,5 @@ export function buildConsoleReplies(
       serverTime: '2027-01-04T04:04:00Z',
       ...summary,
     },
-  };
-}
-
-export function buildPartnerMenuItem(overrides: Partial<MenuItem> = {}): MenuItem {
-  return {
-    id: 'item-1',
-    restaurantId: 'restaurant-1',
-    name: 'Nasi lemak ayam',
-    description: '',
-    category: 'Rice',
-    priceCents: 650,
-    available: true,
-    photoUrl: null,
-    ...overrides,
   };
 }

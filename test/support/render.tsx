@@ -25,6 +25,8 @@ interface RenderOptions {
   routes?: Record<string, ComponentType>;
 }
 
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+
 const COMPONENT_ROUTE = 'component-under-test';
 const TAB_PATHS = ['/', '/search', '/account'];
 const CACHE_WRITE_DELAY_MS = 2000;
@@ -67,12 +69,17 @@ async function launchApp(url: string, options: RenderOptions & { adapters: FakeA
   );
   await advanceTime(0);
 
+  const events = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
+
   return {
     network,
     adapters,
     getPathname,
     getSearchParams,
-    events: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }),
+    events,
+    /** Waits for the only control with this `name` and `role`, and presses it. */
+    pressControl: async (name: string | RegExp, role = 'button') =>
+      events.press(await screen.findByRole(role, { name })),
     setOnline: (value: boolean) => act(async () => applyOnline(value)),
     /** Closes the app and opens it at `nextUrl`, with only what it saved on the device. */
     restart: async (nextUrl: string, nextOptions?: Pick<RenderOptions, 'replies' | 'isOnline'>) => {

@@ -3,7 +3,7 @@ import type { StaffRestaurant } from '@/services/staffRestaurants';
 import { createPage, type Replies } from './fakeNetwork';
 import { renderApp } from './render';
 import { buildRestaurant } from './restaurants';
-import { buildUser } from './users';
+import { STAFF_USER } from './users';
 
 export function buildStaffRestaurant(overrides: Partial<StaffRestaurant> = {}): StaffRestaurant {
   return { ...buildRestaurant(), sourceId: null, version: 3, ...overrides };
@@ -13,7 +13,7 @@ export function buildStaffRestaurant(overrides: Partial<StaffRestaurant> = {}): 
 export function renderRestaurantTool(url: string, replies: Replies = {}) {
   const restaurant = buildStaffRestaurant();
   return renderApp(url, {
-    user: buildUser({ role: 'staff' }),
+    user: STAFF_USER,
     replies: {
       'GET /staff/restaurants': createPage([restaurant]),
       'POST /staff/restaurants': restaurant,

@@ -14,3 +14,5 @@ export function buildUser(overrides: Partial<User> = {}): User {
     ...overrides,
   };
 }
+
+export const STAFF_USER = buildUser({ role: 'staff' });

@@ -1,16 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { failConnection } from '../../support/fakeNetwork';
+import { failConnection, withholdReply } from '../../support/fakeNetwork';
 import { advanceTime } from '../../support/render';
 import { buildRestaurantPage } from '../../support/restaurants';
-import {
-  createPendingReply,
-  enterSearchText,
-  NASI_LEMAK,
-  pressControl,
-  renderDirectory,
-  SATAY,
-} from './support';
+import { enterSearchText, NASI_LEMAK, pressControl, renderDirectory, SATAY } from './support';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -41,7 +34,7 @@ test('the last results are searched after an offline restart, under a banner', a
 
 test('a cold start shows the cached results before the server answers', async () => {
   const app = await cacheResults();
-  await app.restart('/search', { replies: { 'GET /restaurants': createPendingReply } });
+  await app.restart('/search', { replies: { 'GET /restaurants': withholdReply } });
 
   expect(await screen.findByText(NASI_LEMAK.name)).toBeOnTheScreen();
   expect(screen.queryByText(/results saved/)).toBeNull();

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import type { Restaurant } from '@/services/restaurants';
 import { formatDate } from '@/utils/dates';
 
-import { createErrorReply } from '../../support/fakeNetwork';
+import { createErrorReply, withholdReply } from '../../support/fakeNetwork';
 import { advanceTime } from '../../support/render';
 import { buildDailyHours } from '../../support/restaurants';
-import { createPendingReply, NASI_LEMAK, pressControl, renderDirectory } from './support';
+import { NASI_LEMAK, pressControl, renderDirectory } from './support';
 
 const renderNothing = () => null;
 
@@ -21,7 +21,7 @@ async function openRestaurant(overrides: Partial<Restaurant> = {}) {
 
 test("the detail opens from the list's data before its own request is answered", async () => {
   const app = await renderDirectory('/search', {
-    replies: { 'GET /restaurants/nasi': createPendingReply },
+    replies: { 'GET /restaurants/nasi': withholdReply },
   });
   await pressControl(app, 'button', /Nasi Lemak/);
 

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../support/fakeAdapters';
-import { createErrorReply } from '../../support/fakeNetwork';
+import { createErrorReply, withholdReply } from '../../support/fakeNetwork';
 import { advanceTime } from '../../support/render';
 import { buildRestaurantPage } from '../../support/restaurants';
 import {
   createLocatedAdapters,
-  createPendingReply,
   DIRECTORY_REPLIES,
   enterSearchText,
   getLastSearch,
@@ -24,7 +23,7 @@ async function openSearch(options?: Parameters<typeof renderDirectory>[1]) {
 
 test('the previous results stay while a new search loads', async () => {
   const app = await openSearch();
-  app.network.setReplies({ 'GET /restaurants': createPendingReply });
+  app.network.setReplies({ 'GET /restaurants': withholdReply });
   await enterSearchText(app, 'satay');
 
   expect(screen.getByText('Searching…')).toBeOnTheScreen();

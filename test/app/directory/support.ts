@@ -2,10 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../support/fakeAdapters';
 import type { RecordedRequest } from '../../support/fakeNetwork';
-import { advanceTime, renderApp } from '../../support/render';
+import { advanceTime, renderApp, type RenderedApp } from '../../support/render';
 import { buildRestaurant, buildRestaurantPage } from '../../support/restaurants';
-
-type App = Awaited<ReturnType<typeof renderApp>>;
 
 export const NASI_LEMAK = buildRestaurant({ id: 'nasi', name: 'Nasi Lemak Daun Pandan' });
 export const SATAY = buildRestaurant({
@@ -39,22 +37,18 @@ export function createLocatedAdapters() {
   return adapters;
 }
 
-export function createPendingReply() {
-  return new Promise(() => {});
-}
-
-export async function pressControl(app: App, role: string, name: string | RegExp) {
-  await app.events.press(await screen.findByRole(role, { name }));
+export async function pressControl(app: RenderedApp, role: string, name: string | RegExp) {
+  await app.pressControl(name, role);
   await advanceTime(0);
 }
 
 /** Types into the search field and waits for the debounce. */
-export async function enterSearchText(app: App, text: string) {
+export async function enterSearchText(app: RenderedApp, text: string) {
   await app.events.paste(screen.getByRole('searchbox'), text);
   await advanceTime(300);
   await advanceTime(0);
 }
 
-export function getLastSearch(app: App) {
+export function getLastSearch(app: RenderedApp) {
   return app.network.getRequests('GET /restaurants').at(-1)?.query;
 }

@@ -15,11 +15,8 @@ import {
   SLOTS_ROUTE,
 } from '../../support/menus';
 import { buildOrder, buildPaymentSummary, TEST_INTENT } from '../../support/orders';
-import { advanceTime, renderApp } from '../../support/render';
+import { advanceTime, renderApp, type RenderedApp } from '../../support/render';
 import { buildUser } from '../../support/users';
-import { pressButton } from './pressButton';
-
-type App = Awaited<ReturnType<typeof renderCheckout>>;
 
 const PAID = buildOrder();
 const CONFIRMING = buildUnpaidOrder('pending');
@@ -50,7 +47,7 @@ function renderCheckout(replies: Replies = {}) {
   });
 }
 
-async function openPaymentSheet(app: App) {
+async function openPaymentSheet(app: RenderedApp) {
   const button = await screen.findByRole('button', {
     name: /^Continue to payment/,
     disabled: false,
@@ -59,24 +56,24 @@ async function openPaymentSheet(app: App) {
 }
 
 /** Presses the sheet's button. The provider's page leaves the order as `outcome` on the server. */
-async function attemptPayment(app: App, outcome: Order, buttonName = 'Pay now') {
+async function attemptPayment(app: RenderedApp, outcome: Order, buttonName = 'Pay now') {
   app.adapters.paymentGateway.confirm.mockImplementation(async () => void (serverOrder = outcome));
-  await pressButton(app, buttonName);
+  await app.pressControl(buttonName);
   await advanceTime(100);
 }
 
-async function pay(app: App, outcome: Order) {
+async function pay(app: RenderedApp, outcome: Order) {
   await openPaymentSheet(app);
   await attemptPayment(app, outcome);
 }
 
-async function increaseQuantity(app: App) {
-  await pressButton(app, /Nasi lemak ayam/);
-  await pressButton(app, 'Increase quantity');
-  await pressButton(app, /^Update cart/);
+async function increaseQuantity(app: RenderedApp) {
+  await app.pressControl(/Nasi lemak ayam/);
+  await app.pressControl('Increase quantity');
+  await app.pressControl(/^Update cart/);
 }
 
-function getIdempotencyKeys({ network }: App) {
+function getIdempotencyKeys({ network }: RenderedApp) {
   return network.getRequests('POST /orders').map(({ headers }) => headers.get('Idempotency-Key'));
 }
 
@@ -127,7 +124,7 @@ test('a connection lost after a retry does not claim that nothing was charged', 
   app.adapters.paymentGateway.confirm.mockImplementation(async () =>
     app.network.setConnected(false)
   );
-  await pressButton(app, 'Try again');
+  await app.pressControl('Try again');
 
   expect(await screen.findByText('Confirming payment')).toBeOnTheScreen();
   expect(screen.queryByText(/You have not been charged/)).toBeNull();
@@ -148,7 +145,7 @@ test('the key survives a lost response and a restart, even once the slot has lap
 test('a changed cart gets a new key', async () => {
   const app = await renderCheckout();
   await pay(app, DECLINED);
-  await pressButton(app, 'Close');
+  await app.pressControl('Close');
   await increaseQuantity(app);
   await pay(app, DECLINED);
 
@@ -168,8 +165,8 @@ test('paying for a changed cart warns of a payment that is still unconfirmed', a
   const firstApp = await renderCheckout();
   await pay(firstApp, CONFIRMING);
   const app = await firstApp.restart('/restaurants/restaurant-1/menu');
-  await pressButton(app, 'Increase Nasi lemak ayam');
-  await pressButton(app, /^View cart/);
+  await app.pressControl('Increase Nasi lemak ayam');
+  await app.pressControl(/^View cart/);
   await openPaymentSheet(app);
 
   expect(screen.getByText('An earlier payment may still go through')).toBeOnTheScreen();
@@ -189,8 +186,8 @@ test('a slot that the server refuses shows "Pick another time"', async () => {
   const app = await renderCheckout({ 'POST /orders': createErrorReply(409, 'Pick another time') });
   await openPaymentSheet(app);
   app.network.setReplies({ [SLOTS_ROUTE]: buildSlots(SLOTS.slice(1)) });
-  await pressButton(app, 'Pay now');
-  await pressButton(app, 'See pickup times');
+  await app.pressControl('Pay now');
+  await app.pressControl('See pickup times');
   expect(screen.getByRole('alert', { name: 'Pick another time' })).toBeOnTheScreen();
 
   await app.events.press(screen.getByRole('radio', { name: '12:45 pm' }));
@@ -201,7 +198,7 @@ test('a 409 shows which item has sold out', async () => {
   const app = await renderCheckout({ 'POST /orders': createErrorReply(409) });
   await openPaymentSheet(app);
   app.network.setReplies({ [MENU_ROUTE]: buildMenu([buildMenuItem({ available: false })]) });
-  await pressButton(app, 'Pay now');
+  await app.pressControl('Pay now');
 
   expect(await screen.findByText('Nasi lemak ayam has sold out.')).toBeOnTheScreen();
 });

@@ -16,7 +16,6 @@ import {
 } from '../../support/menus';
 import { advanceTime, renderApp } from '../../support/render';
 import { buildUser } from '../../support/users';
-import { pressButton } from './pressButton';
 
 const MENU_PATH = '/restaurants/restaurant-1/menu';
 const ADD_BUTTON = { name: 'Add Nasi lemak ayam' };
@@ -30,8 +29,8 @@ function renderMenu(replies: Replies = {}) {
 
 test('quantities add up in the cart button', async () => {
   const app = await renderMenu();
-  await pressButton(app, ADD_BUTTON.name);
-  await pressButton(app, 'Increase Nasi lemak ayam');
+  await app.pressControl(ADD_BUTTON.name);
+  await app.pressControl('Increase Nasi lemak ayam');
 
   expect(screen.getByRole('button', { name: 'View cart · 2 items, S$13.00' })).toBeOnTheScreen();
 });
@@ -39,9 +38,9 @@ test('quantities add up in the cart button', async () => {
 test('a note and a time chosen first survive a restart', async () => {
   const app = await renderMenu();
   await app.events.press(await screen.findByRole('radio', { name: '12:45 pm' }));
-  await pressButton(app, /^Nasi lemak ayam/);
+  await app.pressControl(/^Nasi lemak ayam/);
   await app.events.type(screen.getByLabelText(/^Note for the kitchen/), 'Less sambal');
-  await pressButton(app, 'Add to cart, S$6.50');
+  await app.pressControl('Add to cart, S$6.50');
   await app.restart(MENU_PATH);
 
   expect(await screen.findByText('Note: Less sambal')).toBeOnTheScreen();
@@ -57,7 +56,8 @@ test('a sold-out item cannot be added', async () => {
 
 test('the limit of 20 stops the stepper and is explained', async () => {
   useCartStore.getState().setCart(buildCart({ lines: [{ ...buildCart().lines[0]!, qty: 19 }] }));
-  await pressButton(await renderMenu(), 'Increase Nasi lemak ayam');
+  const app = await renderMenu();
+  await app.pressControl('Increase Nasi lemak ayam');
 
   expect(screen.getByRole('button', { name: 'Increase Nasi lemak ayam' })).toBeDisabled();
   expect(screen.getByText('You can order up to 20 of each item.')).toBeOnTheScreen();
@@ -67,8 +67,8 @@ test("declining to clear another restaurant's cart keeps it", async () => {
   const otherCart = buildCart({ restaurantId: 'restaurant-2' });
   useCartStore.getState().setCart(otherCart);
   const app = await renderMenu();
-  await pressButton(app, ADD_BUTTON.name);
-  await pressButton(app, 'Keep my cart');
+  await app.pressControl(ADD_BUTTON.name);
+  await app.pressControl('Keep my cart');
 
   expect(useCartStore.getState().cart).toEqual(otherCart);
 });
@@ -99,7 +99,8 @@ test('a chosen slot that lapses is not replaced silently', async () => {
 });
 
 test('signing out empties the cart', async () => {
-  await pressButton(await renderMenu(), ADD_BUTTON.name);
+  const app = await renderMenu();
+  await app.pressControl(ADD_BUTTON.name);
   await act(async () => useSessionStore.getState().endSession());
 
   expect(screen.queryByRole('button', { name: /^View cart/ })).toBeNull();

@@ -14,7 +14,7 @@ async function closeMonday() {
       'PUT /partner/restaurant/hours': failConnection,
     },
   });
-  await app.events.press(await screen.findByRole('button', { name: /^Monday/ }));
+  await app.pressControl(/^Monday/);
   await app.events.press(screen.getByRole('radio', { name: 'Closed' }));
   return app;
 }

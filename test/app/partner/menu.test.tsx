@@ -1,15 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorReply, type Replies } from '../../support/fakeNetwork';
-import { buildPartnerMenuItem, PARTNER } from '../../support/partner';
+import { createErrorReply, withholdReply, type Replies } from '../../support/fakeNetwork';
+import { buildMenuItem } from '../../support/menus';
+import { PARTNER } from '../../support/partner';
 import { renderApp } from '../../support/render';
 
 const ITEM_ROUTE = '/partner/menu/items/item-1';
-const ITEM = buildPartnerMenuItem({ photoUrl: '/photos/photo-1' });
+const ITEM = buildMenuItem({ description: '', photoUrl: '/photos/photo-1' });
 const MENU = {
   categories: [
-    { name: 'Rice', items: [ITEM, buildPartnerMenuItem({ id: 'item-2', name: 'Nasi goreng' })] },
-    { name: 'Drinks', items: [buildPartnerMenuItem({ id: 'item-3', name: 'Teh tarik' })] },
+    { name: 'Rice', items: [ITEM, buildMenuItem({ id: 'item-2', name: 'Nasi goreng' })] },
+    { name: 'Drinks', items: [buildMenuItem({ id: 'item-3', name: 'Teh tarik' })] },
   ],
 };
 
@@ -23,12 +24,8 @@ async function openMenu(path: string, replies: Replies = {}) {
   return { ...app, press };
 }
 
-function waitIndefinitely() {
-  return new Promise(() => {});
-}
-
 test('an item shows as sold out before the server answers', async () => {
-  const { press, network } = await openMenu('', { [`PATCH ${ITEM_ROUTE}`]: waitIndefinitely });
+  const { press, network } = await openMenu('', { [`PATCH ${ITEM_ROUTE}`]: withholdReply });
 
   await press('Nasi lemak ayam available', 'switch');
 

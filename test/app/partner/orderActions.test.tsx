@@ -2,7 +2,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { ConsoleGroup, PartnerOrder } from '@/services/partnerOrders';
 
-import { createErrorReply, failConnection, type Replies } from '../../support/fakeNetwork';
+import {
+  createErrorReply,
+  failConnection,
+  withholdReply,
+  type Replies,
+} from '../../support/fakeNetwork';
 import { buildConsoleReplies, buildPartnerOrder, PARTNER } from '../../support/partner';
 import { renderApp } from '../../support/render';
 
@@ -29,7 +34,7 @@ async function openGroup(group: ConsoleGroup, orders: PartnerOrder[], replies: R
 
 test('an accepted order leaves New before the list is refetched', async () => {
   const app = await openGroup('new', [NEW_ORDER], { [ACCEPT_ROUTE]: ACCEPTED_ORDER });
-  app.network.setReplies({ 'GET /partner/orders': () => new Promise(() => {}) });
+  app.network.setReplies({ 'GET /partner/orders': withholdReply });
 
   await app.pressButton('Accept');
 

@@ -14,9 +14,7 @@ async function renderDetail(registration: object, replies?: Replies) {
     replies: { [DETAIL_ROUTE]: registration, ...replies },
   });
   await screen.findByText('Yusuf bin Ahmad');
-  const press = async (name: string | RegExp) =>
-    app.events.press(await screen.findByRole('button', { name }));
-  return { ...app, press };
+  return app;
 }
 
 test('the timeline marks only recorded steps as done', async () => {
@@ -40,8 +38,8 @@ test('an unpaid registration can be paid', async () => {
   app.adapters.paymentGateway.confirm.mockImplementation(async () =>
     app.network.setReplies({ [DETAIL_ROUTE]: buildRegistration('paid') })
   );
-  await app.press('Continue to payment, S$480.00');
-  await app.press('Pay now');
+  await app.pressControl('Continue to payment, S$480.00');
+  await app.pressControl('Pay now');
 
   expect(await screen.findByText('Total paid')).toBeOnTheScreen();
 });
@@ -51,9 +49,9 @@ test('a cancellation that loses to scheduling says why', async () => {
   const app = await renderDetail(buildRegistration('paid'), {
     'POST /registrations/registration-1/cancel': createErrorReply(409, message),
   });
-  await app.press('Cancel and refund');
+  await app.pressControl('Cancel and refund');
   app.network.setReplies({ [DETAIL_ROUTE]: buildRegistration('scheduled') });
-  await app.press('Yes, cancel it');
+  await app.pressControl('Yes, cancel it');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Cancel and refund' })).toBeNull();
@@ -70,7 +68,7 @@ test('an owed refund is polled until it is sent', async () => {
 
 test('the shared summary holds the names and dates, but not the intention or price', async () => {
   const app = await renderDetail(buildRegistration('distributed', { intentionNote: 'Private' }));
-  await app.press('Share summary');
+  await app.pressControl('Share summary');
 
   expect(app.adapters.externalApps.shareText.mock.calls[0]![0].split('\n')).toEqual([
     'Alhamdulillah, this Aqiqah is complete.',
@@ -88,7 +86,7 @@ test('a row of the list opens its registration', async () => {
     user: buildUser(),
     replies: { 'GET /registrations': createPage([registration]), [DETAIL_ROUTE]: registration },
   });
-  await app.events.press(await screen.findByRole('button', { name: /Scheduled for 7 Jan 2027/ }));
+  await app.pressControl(/Scheduled for 7 Jan 2027/);
 
   expect(app.getPathname()).toBe('/registrations/registration-1');
 });

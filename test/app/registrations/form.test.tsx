@@ -32,25 +32,21 @@ async function renderForm({ offering = buildOffering(), replies = {} as Replies 
   });
   await screen.findByLabelText('Name 1');
 
-  const press = async (name: string | RegExp, role = 'button') =>
-    app.events.press(await screen.findByRole(role, { name }));
-
   async function enterNames(...names: string[]) {
     for (const [index, name] of names.entries()) {
-      if (index > 0) await press('Add a name');
+      if (index > 0) await app.pressControl('Add a name');
       fireEvent.changeText(screen.getByLabelText(`Name ${index + 1}`), name);
     }
   }
 
   return {
     ...app,
-    press,
     enterNames,
     async submitAndPay(names = ['Yusuf']) {
       await enterNames(...names);
-      await press(/distributed in Bandung/, 'checkbox');
-      await press(CONTINUE_LABEL);
-      await press('Pay now');
+      await app.pressControl(/distributed in Bandung/, 'checkbox');
+      await app.pressControl(CONTINUE_LABEL);
+      await app.pressControl('Pay now');
     },
     getIdempotencyKeys: () =>
       app.network
@@ -62,7 +58,7 @@ async function renderForm({ offering = buildOffering(), replies = {} as Replies 
 describe('validation', () => {
   test('the total follows the shares', async () => {
     const form = await renderForm();
-    await form.press('Increase shares');
+    await form.pressControl('Increase shares');
 
     expect(screen.getByRole('button', { name: 'Continue to payment, S$480.00' })).toBeEnabled();
   });
@@ -70,16 +66,16 @@ describe('validation', () => {
   test('two names for one share give the singular message, until a share is added', async () => {
     const form = await renderForm();
     await form.enterNames('Yusuf', 'Maryam');
-    await form.press(CONTINUE_LABEL);
+    await form.pressControl(CONTINUE_LABEL);
     expect(await screen.findByText('At most 1 name')).toBeOnTheScreen();
 
-    await form.press('Increase shares');
+    await form.pressControl('Increase shares');
     await waitFor(() => expect(screen.queryByText('At most 1 name')).toBeNull());
   });
 
   test('an empty form asks for a name and for consent', async () => {
     const form = await renderForm();
-    await form.press(CONTINUE_LABEL);
+    await form.pressControl(CONTINUE_LABEL);
 
     expect(await screen.findByText('Enter at least 1 name')).toBeOnTheScreen();
     expect(screen.getByText('Please agree to the distribution in Bandung')).toBeOnTheScreen();
@@ -88,7 +84,7 @@ describe('validation', () => {
   test('Nazar does not require consent', async () => {
     const form = await renderForm({ offering: buildOffering({ type: 'nazar' }) });
     await form.enterNames('Yusuf');
-    await form.press(CONTINUE_LABEL);
+    await form.pressControl(CONTINUE_LABEL);
 
     expect(await screen.findByRole('button', { name: 'Pay now' })).toBeOnTheScreen();
   });
@@ -121,7 +117,7 @@ describe('payment', () => {
   test('the payment sheet repeats the akad wakalah', async () => {
     const form = await renderForm({ offering: buildOffering({ type: 'nazar' }) });
     await form.enterNames('Yusuf');
-    await form.press(CONTINUE_LABEL);
+    await form.pressControl(CONTINUE_LABEL);
     await screen.findByRole('button', { name: 'Pay now' });
 
     expect(screen.getAllByText(/^I appoint the farm as my agent/)).toHaveLength(2);
@@ -146,9 +142,9 @@ describe('payment', () => {
     const form = await renderForm({ replies: { 'POST /registrations': failConnection } });
     await form.submitAndPay();
     await screen.findByText(/We can't reach Dulang/);
-    await form.press('Close');
-    await form.press(CONTINUE_LABEL);
-    await form.press('Pay now');
+    await form.pressControl('Close');
+    await form.pressControl(CONTINUE_LABEL);
+    await form.pressControl('Pay now');
 
     await waitFor(() => expect(form.getIdempotencyKeys()).toHaveLength(2));
     expect(new Set(form.getIdempotencyKeys()).size).toBe(1);
@@ -164,10 +160,10 @@ describe('payment', () => {
     });
     await form.submitAndPay();
     await screen.findByText('Payment declined.');
-    await form.press('Close');
-    await form.press('Increase shares');
-    await form.press(CONTINUE_LABEL);
-    await form.press('Pay now');
+    await form.pressControl('Close');
+    await form.pressControl('Increase shares');
+    await form.pressControl(CONTINUE_LABEL);
+    await form.pressControl('Pay now');
 
     await waitFor(() => expect(new Set(form.getIdempotencyKeys()).size).toBe(2));
     expect(form.network.getRequests(cancelRoute)).toHaveLength(1);
@@ -179,7 +175,7 @@ describe('payment', () => {
     });
     await form.submitAndPay();
     await screen.findByRole('button', { name: 'Reopen payment page' });
-    await form.press('Close');
+    await form.pressControl('Close');
 
     expect(await screen.findByText(/Please don't pay again/)).toBeOnTheScreen();
     expect(form.getPathname()).toBe('/registrations/registration-1');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createErrorReply } from '../../support/fakeNetwork';
 import { renderApp } from '../../support/render';
-import { buildUser } from '../../support/users';
+import { buildUser, STAFF_USER } from '../../support/users';
 
 test('the staff home shows how many items are waiting', async () => {
   const overview = {
@@ -14,7 +14,7 @@ test('the staff home shows how many items are waiting', async () => {
   };
 
   await renderApp('/staff', {
-    user: buildUser({ role: 'staff' }),
+    user: STAFF_USER,
     replies: { 'GET /staff/overview': overview },
   });
 
@@ -23,7 +23,7 @@ test('the staff home shows how many items are waiting', async () => {
 
 test('a refused request closes the screen of a role that was taken away', async () => {
   const app = await renderApp('/staff', {
-    user: buildUser({ role: 'staff' }),
+    user: STAFF_USER,
     replies: { 'GET /staff/overview': createErrorReply(500) },
   });
   app.network.setReplies({
@@ -31,7 +31,7 @@ test('a refused request closes the screen of a role that was taken away', async 
     'GET /me': buildUser({ role: 'customer' }),
   });
 
-  await app.events.press(await screen.findByRole('button', { name: 'Try again' }));
+  await app.pressControl('Try again');
 
   expect(await screen.findByText("You don't have access")).toBeVisible();
 });

@@ -3,13 +3,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorReply, createPage } from '../../support/fakeNetwork';
 import { buildOffering, buildUpcomingQurban } from '../../support/registrations';
 import { renderApp } from '../../support/render';
-import { buildUser } from '../../support/users';
+import { STAFF_USER } from '../../support/users';
 
 const PATH = '/staff/offerings/offering-1';
 
 async function renderForm(url: string, offering = buildOffering()) {
   const app = await renderApp(url, {
-    user: buildUser({ role: 'staff' }),
+    user: STAFF_USER,
     replies: { [`GET ${PATH}`]: offering, 'GET /staff/offerings': createPage([offering]) },
   });
   fireEvent.changeText(await screen.findByLabelText('Price of one share'), '250');

@@ -6,9 +6,8 @@ import { createPage, type RecordedRequest, type Replies } from '../../support/fa
 import { buildRefund } from '../../support/orders';
 import { buildPartnerOrder } from '../../support/partner';
 import { renderApp } from '../../support/render';
-import { buildUser } from '../../support/users';
+import { STAFF_USER } from '../../support/users';
 
-const STAFF = buildUser({ role: 'staff' });
 const RETRY_ROUTE = 'POST /staff/refunds/refund-1/retry';
 
 const REFUND: FailingRefund = {
@@ -42,7 +41,7 @@ const ORDER: StaffOrder = {
 
 async function openFailingRefunds(replies: Replies = {}) {
   const app = await renderApp('/staff/orders?refunds=failing', {
-    user: STAFF,
+    user: STAFF_USER,
     replies: { 'GET /staff/refunds/failing': createPage([REFUND]), ...replies },
     routes: { 'staff/registrations/[id]': () => null },
   });
@@ -53,7 +52,10 @@ async function openFailingRefunds(replies: Replies = {}) {
 test('a pasted "Order #77" searches for number 77', async () => {
   const listOrders = ({ query }: RecordedRequest) =>
     createPage(query.number === '77' ? [] : [ORDER]);
-  await renderApp('/staff/orders', { user: STAFF, replies: { 'GET /staff/orders': listOrders } });
+  await renderApp('/staff/orders', {
+    user: STAFF_USER,
+    replies: { 'GET /staff/orders': listOrders },
+  });
   await screen.findByText('Order 1042');
 
   fireEvent.changeText(screen.getByRole('searchbox'), 'Order #77');
@@ -64,7 +66,7 @@ test('a pasted "Order #77" searches for number 77', async () => {
 test("an order shows why it ended and its refund's last error", async () => {
   const replies = { 'GET /staff/orders/order-1': ORDER };
 
-  await renderApp('/staff/orders/order-1', { user: STAFF, replies });
+  await renderApp('/staff/orders/order-1', { user: STAFF_USER, replies });
 
   expect(await screen.findByText('Reason: Too busy')).toBeVisible();
   expect(screen.getByText('Last error: The card is closed')).toBeVisible();

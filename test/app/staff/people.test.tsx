@@ -3,11 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { Person } from '@/services/people';
 
 import { createErrorReply, createPage, type Replies } from '../../support/fakeNetwork';
-import { renderApp } from '../../support/render';
+import { renderApp, type RenderedApp } from '../../support/render';
 import { buildStaffRestaurant } from '../../support/staffRestaurants';
-import { buildUser } from '../../support/users';
+import { buildUser, STAFF_USER } from '../../support/users';
 
-const STAFF_USER = buildUser({ role: 'staff' });
 const CUSTOMER: Person = {
   ...buildUser({ id: 'user-2', email: 'farid@dulang.test' }),
   partnerRestaurant: null,
@@ -25,7 +24,7 @@ function openPerson(person: Person, replies: Replies) {
   });
 }
 
-async function takeRoleAway({ events }: Awaited<ReturnType<typeof renderApp>>) {
+async function takeRoleAway({ events }: RenderedApp) {
   await events.press(await screen.findByRole('button', { name: 'Take role away' }));
   await screen.findByText('Take the role away?');
   await events.press(screen.getAllByRole('button', { name: 'Take role away' }).at(-1)!);
@@ -50,9 +49,9 @@ test('a customer becomes the partner of a restaurant from the list of active par
     [roleRoute]: CUSTOMER,
   });
 
-  await app.events.press(await screen.findByRole('button', { name: /Make a partner/ }));
+  await app.pressControl(/Make a partner/);
   await app.events.press(await screen.findByRole('radio', { name: /Nasi Lemak/ }));
-  await app.events.press(await screen.findByRole('button', { name: 'Make partner' }));
+  await app.pressControl('Make partner');
   await screen.findByText('Role changed');
 
   const expectedQuery = { q: '', isPartner: 'true', isArchived: 'false' };
@@ -64,8 +63,8 @@ test('a customer becomes the partner of a restaurant from the list of active par
 test('cancelling the confirmation leaves the role unchanged', async () => {
   const app = await openPerson(CUSTOMER, {});
 
-  await app.events.press(await screen.findByRole('button', { name: /Make staff/ }));
-  await app.events.press(await screen.findByRole('button', { name: 'Cancel' }));
+  await app.pressControl(/Make staff/);
+  await app.pressControl('Cancel');
 
   expect(app.network.getRequests('PUT /staff/users/user-2/role')).toHaveLength(0);
 });

@@ -4,13 +4,13 @@ import { createErrorReply, createPage } from '../../support/fakeNetwork';
 import { BARCODE } from '../../support/products';
 import { advanceTime, renderApp } from '../../support/render';
 import { buildStaffProduct, checkKnownIngredients } from '../../support/reviews';
-import { buildUser } from '../../support/users';
+import { STAFF_USER } from '../../support/users';
 
 const PRODUCT_PATH = `/staff/products/${BARCODE}`;
 
 async function openStaffScreen(url: string, replies = {}) {
   const app = await renderApp(url, {
-    user: buildUser({ role: 'staff' }),
+    user: STAFF_USER,
     replies: {
       'GET /staff/products': createPage([buildStaffProduct()]),
       [`GET ${PRODUCT_PATH}`]: buildStaffProduct(),

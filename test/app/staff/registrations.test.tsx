@@ -3,19 +3,17 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPage, failConnection, type Replies } from '../../support/fakeNetwork';
 import { buildRegistration } from '../../support/registrations';
 import { renderApp } from '../../support/render';
-import { buildUser } from '../../support/users';
+import { STAFF_USER } from '../../support/users';
 
 const LIST_ROUTE = 'GET /staff/registrations';
 const ADVANCE_ROUTE = 'POST /staff/registrations/advance';
 const DETAIL_PATH = '/staff/registrations/registration-1';
 
 async function renderAsStaff(url: string, replies: Replies) {
-  const app = await renderApp(url, { user: buildUser({ role: 'staff' }), replies });
-  const press = async (name: string | RegExp, role = 'button') =>
-    app.events.press(await screen.findByRole(role, { name }));
+  const app = await renderApp(url, { user: STAFF_USER, replies });
   const expectBody = (route: string, body: object) =>
     waitFor(() => expect(app.network.getRequests(route)[0]?.body).toEqual(body));
-  return { ...app, press, expectBody };
+  return { ...app, expectBody };
 }
 
 describe('list', () => {
@@ -32,12 +30,12 @@ describe('list', () => {
 
   test('Select all schedules the registrations in the selected state only', async () => {
     const app = await renderList();
-    await app.press('Select registration 1', 'checkbox');
-    await app.press('Select all');
-    await app.press('Schedule');
-    await app.press(/^Date at the farm/);
+    await app.pressControl('Select registration 1', 'checkbox');
+    await app.pressControl('Select all');
+    await app.pressControl('Schedule');
+    await app.pressControl(/^Date at the farm/);
     fireEvent.changeText(screen.getByLabelText('Selected date'), '2027-05-16');
-    await app.press('Confirm date');
+    await app.pressControl('Confirm date');
 
     const ids = ['first', 'second'];
     await app.expectBody(ADVANCE_ROUTE, { ids, state: 'scheduled', scheduledDate: '2027-05-16' });
@@ -45,8 +43,8 @@ describe('list', () => {
 
   test('a registration that a search hides leaves the selection', async () => {
     const app = await renderList();
-    await app.press('Select registration 1', 'checkbox');
-    await app.press('Select all');
+    await app.pressControl('Select registration 1', 'checkbox');
+    await app.pressControl('Select all');
     app.network.setReplies({ [LIST_ROUTE]: createPage([registrations[1]]) });
     fireEvent.changeText(screen.getByLabelText('Search by name or number'), '2');
 
@@ -55,9 +53,9 @@ describe('list', () => {
 
   test('performed requires a note when a registration has no proof', async () => {
     const app = await renderList();
-    await app.press('Select registration 3', 'checkbox');
-    await app.press('Mark performed');
-    await app.press('Confirm performed');
+    await app.pressControl('Select registration 3', 'checkbox');
+    await app.pressControl('Mark performed');
+    await app.pressControl('Confirm performed');
 
     expect(screen.getByText('Write a note, or add a proof photo first')).toBeOnTheScreen();
     expect(app.network.getRequests(ADVANCE_ROUTE)).toEqual([]);
@@ -67,10 +65,10 @@ describe('list', () => {
     const exportRoute = 'GET /staff/registrations/export';
     const bytes = new Uint8Array([0xef, 0xbb, 0xbf, 0x6e]);
     const app = await renderList({ [exportRoute]: new Response(bytes) });
-    await app.press('State, All states');
-    await app.press('Paid', 'radio');
-    await app.press("Export the farm's list");
-    await app.press('Share CSV file');
+    await app.pressControl('State, All states');
+    await app.pressControl('Paid', 'radio');
+    await app.pressControl("Export the farm's list");
+    await app.pressControl('Share CSV file');
 
     const { shareFile } = app.adapters.externalApps;
     await waitFor(() => expect(shareFile.mock.calls[0]?.[0].bytes).toEqual(bytes));
@@ -87,22 +85,22 @@ describe('detail', () => {
   test('a cancellation requires a reason and sends it', async () => {
     const route = `POST ${DETAIL_PATH}/cancel`;
     const app = await renderDetail(buildRegistration('paid'), route);
-    await app.press('Cancel and refund');
-    await app.press('Yes, cancel it');
+    await app.pressControl('Cancel and refund');
+    await app.pressControl('Yes, cancel it');
     expect(screen.getByText('Enter a reason')).toBeOnTheScreen();
 
     fireEvent.changeText(screen.getByLabelText(/^Reason/), 'No goats left');
-    await app.press('Yes, cancel it');
+    await app.pressControl('Yes, cancel it');
     await app.expectBody(route, { reason: 'No goats left' });
   });
 
   test('a scheduled date can be moved', async () => {
     const route = `PUT ${DETAIL_PATH}/schedule`;
     const app = await renderDetail(buildRegistration('scheduled'), route);
-    await app.press('Move date');
-    await app.press('Date at the farm, 7 Jan 2027');
+    await app.pressControl('Move date');
+    await app.pressControl('Date at the farm, 7 Jan 2027');
     fireEvent.changeText(screen.getByLabelText('Selected date'), '2027-05-17');
-    await app.press('Confirm date');
+    await app.pressControl('Confirm date');
 
     await app.expectBody(route, { scheduledDate: '2027-05-17' });
   });
@@ -110,11 +108,11 @@ describe('detail', () => {
   test('a typed note survives closing its sheet', async () => {
     const route = `PUT ${DETAIL_PATH}/proof-note`;
     const app = await renderDetail(buildRegistration('scheduled'), route);
-    await app.press('Add a note');
+    await app.pressControl('Add a note');
     fireEvent.changeText(screen.getByLabelText('Note for the registrant'), 'Done at 9 am');
-    await app.press('Close');
-    await app.press('Add a note');
-    await app.press('Save note');
+    await app.pressControl('Close');
+    await app.pressControl('Add a note');
+    await app.pressControl('Save note');
 
     await app.expectBody(route, { proofNote: 'Done at 9 am' });
   });
@@ -128,9 +126,9 @@ describe('detail', () => {
         app.network.getRequests(route).length === 2 ? failConnection() : registration,
     });
     app.adapters.photoPicker.pickPhotos.mockResolvedValue(['file:///a.jpg', 'file:///b.jpg']);
-    await app.press('Add photo');
-    await app.press(/^Gallery/);
-    await app.press('Try again');
+    await app.pressControl('Add photo');
+    await app.pressControl(/^Gallery/);
+    await app.pressControl('Try again');
 
     await waitFor(() => expect(app.network.getRequests(route)).toHaveLength(3));
     expect(app.adapters.photoStorage.createUploadPart.mock.calls.flat()).toEqual([
@@ -144,10 +142,10 @@ describe('detail', () => {
     const route = `DELETE ${DETAIL_PATH}/proof/photo-1`;
     const proof = { proofUrls: ['/proof/photo-1'], proofPhotoIds: ['photo-1'] };
     const app = await renderDetail(buildRegistration('scheduled', proof), route);
-    await app.press('Remove Photo 1');
+    await app.pressControl('Remove Photo 1');
     expect(app.network.getRequests(route)).toEqual([]);
 
-    await app.press('Remove photo');
+    await app.pressControl('Remove photo');
     await waitFor(() => expect(app.network.getRequests(route)).toHaveLength(1));
   });
 });

@@ -4,18 +4,16 @@ import { RESTAURANTS_QUERY_KEY } from '@/hooks/useRestaurants';
 import { queryClient } from '@/services/api/queryClient';
 
 import { createErrorReply, createPage, type Replies } from '../../support/fakeNetwork';
-import { advanceTime } from '../../support/render';
+import { advanceTime, type RenderedApp } from '../../support/render';
 import { buildStaffRestaurant, renderRestaurantTool } from '../../support/staffRestaurants';
-
-type App = Awaited<ReturnType<typeof renderRestaurantTool>>;
 
 const RECORD_PATH = '/staff/restaurants/restaurant-1';
 const CREATE_ROUTE = 'POST /staff/restaurants';
 const UPDATE_ROUTE = `PUT ${RECORD_PATH}`;
 const PHOTO_ROUTE = `PUT ${RECORD_PATH}/photo`;
 
-async function pressControl(app: App, name: string | RegExp, role = 'button') {
-  await app.events.press(await screen.findByRole(role, { name }));
+async function pressControl(app: RenderedApp, name: string | RegExp, role = 'button') {
+  await app.pressControl(name, role);
   await advanceTime(300);
 }
 
@@ -37,7 +35,7 @@ async function fillNewForm(replies?: Replies) {
   return app;
 }
 
-async function saveChanges(app: App) {
+async function saveChanges(app: RenderedApp) {
   await pressControl(app, 'Save changes');
   return app.network.getRequests(UPDATE_ROUTE).at(-1)?.body;
 }

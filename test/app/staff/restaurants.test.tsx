@@ -58,7 +58,7 @@ test.each([
   const app = await renderRestaurantTool(RECORD_PATH, {
     [`GET ${RECORD_PATH}`]: buildStaffRestaurant({ isArchived }),
   });
-  await app.events.press(await screen.findByRole('button', { name: label }));
+  await app.pressControl(label);
   expect(app.network.getRequests(route)).toHaveLength(0);
 
   const edited = buildStaffRestaurant({
@@ -66,7 +66,7 @@ test.each([
     verifiedAt: '2027-01-10T04:00:00Z',
   });
   app.network.setReplies({ [route]: edited, [`GET ${RECORD_PATH}`]: edited });
-  await app.events.press(await screen.findByRole('button', { name: confirmLabel }));
+  await app.pressControl(confirmLabel);
 
   expect(await screen.findByText(text)).toBeVisible();
 });
@@ -76,8 +76,8 @@ test('a failed archive keeps the dialog open with the reason', async () => {
     [`POST ${RECORD_PATH}/archive`]: createErrorReply(503, 'Please try again.'),
   });
 
-  await app.events.press(await screen.findByRole('button', { name: 'Archive restaurant' }));
-  await app.events.press(await screen.findByRole('button', { name: 'Archive' }));
+  await app.pressControl('Archive restaurant');
+  await app.pressControl('Archive');
 
   expect(await screen.findByText('Please try again.')).toBeVisible();
 });

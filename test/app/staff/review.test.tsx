@@ -9,7 +9,7 @@ import {
   buildStaffProduct,
   checkKnownIngredients,
 } from '../../support/reviews';
-import { buildUser } from '../../support/users';
+import { STAFF_USER } from '../../support/users';
 
 const CLAIM = 'POST /staff/contributions/a/claim';
 const APPROVE = 'POST /staff/contributions/a/approve';
@@ -17,7 +17,7 @@ const REJECT = 'POST /staff/contributions/a/reject';
 
 async function openReview(overrides = {}, replies = {}, url = '/staff/contributions/a') {
   const app = await renderApp(url, {
-    user: buildUser({ role: 'staff' }),
+    user: STAFF_USER,
     replies: {
       [CLAIM]: buildReview(overrides),
       [APPROVE]: { nextContributionId: 'b' },

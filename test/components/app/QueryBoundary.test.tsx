@@ -6,7 +6,7 @@ import { Text } from '@/components/ui';
 import { queryClient } from '@/services/api/queryClient';
 import { fetchCurrentUser } from '@/services/account';
 
-import { createErrorReply } from '../../support/fakeNetwork';
+import { createErrorReply, withholdReply } from '../../support/fakeNetwork';
 import { renderComponent } from '../../support/render';
 import { buildUser } from '../../support/users';
 
@@ -30,7 +30,7 @@ async function refetchWith(reply: object) {
 }
 
 test('a skeleton is shown while loading', async () => {
-  await renderProfile(() => new Promise(() => {}));
+  await renderProfile(withholdReply);
 
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { RoleGate } from '@/components/app/RoleGate';
 import { Text } from '@/components/ui';
 
 import { renderComponent } from '../../support/render';
-import { buildUser } from '../../support/users';
+import { buildUser, STAFF_USER } from '../../support/users';
 
 const gate = (
   <RoleGate requiredRole="staff" title="Staff">
@@ -27,7 +27,7 @@ test('another role is refused', async () => {
 });
 
 test('the required role sees the content', async () => {
-  await renderComponent(gate, { user: buildUser({ role: 'staff' }) });
+  await renderComponent(gate, { user: STAFF_USER });
 
   expect(screen.getByText('Review queue')).toBeVisible();
 });

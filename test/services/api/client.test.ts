@@ -3,7 +3,12 @@ import { api, unwrapResponse } from '@/services/api/client';
 import { ApiError, getErrorMessage, NetworkError } from '@/services/api/errors';
 import { useSessionStore } from '@/stores/sessionStore';
 
-import { createErrorReply, failConnection, installFakeNetwork } from '../../support/fakeNetwork';
+import {
+  createErrorReply,
+  failConnection,
+  installFakeNetwork,
+  withholdReply,
+} from '../../support/fakeNetwork';
 import { buildUser } from '../../support/users';
 
 const user = buildUser();
@@ -55,7 +60,7 @@ test('a lost connection asks the user to try again', async () => {
 test('a request times out after 10 seconds', async () => {
   const timeoutSignal = AbortSignal.timeout(20);
   const createTimeout = jest.spyOn(AbortSignal, 'timeout').mockReturnValue(timeoutSignal);
-  installFakeNetwork({ 'GET /me': () => new Promise(() => {}) });
+  installFakeNetwork({ 'GET /me': withholdReply });
 
   await expect(fetchProfile()).rejects.toMatchObject({ name: 'NetworkError', isTimeout: true });
   expect(createTimeout).toHaveBeenCalledWith(10_000);
