@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { confirmDialog, getButton, getTextField } from './support/controls';
 import { test } from './support/emptyServer';
 import { expect } from './support/fixtures';
-import { getButton, openPaymentSheet } from './support/orderingScreens';
+import { openPaymentSheet } from './support/orderingScreens';
 import { payThroughSheet } from './support/payments';
 import { signUpOnScreen } from './support/signInScreen';
-import { confirmDialog, getTextField, openPerson } from './support/staffScreens';
+import { openPerson } from './support/staffScreens';
 
 const RESTAURANT_NAME = 'Warung Pertama';
 const ITEM_NAME = 'Mee rebus';

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { Account } from './support/accounts';
+import { getButton } from './support/controls';
 import { expect, setOffline, test } from './support/fixtures';
-import { fillCart, getButton, openCheckout, openPaymentSheet } from './support/orderingScreens';
+import { fillCart, openCheckout, openPaymentSheet } from './support/orderingScreens';
 import { createPaidOrder, createPartnerRestaurant, type PartnerRestaurant } from './support/orders';
 import { payThroughApi, payThroughSheet } from './support/payments';
 import { API_URL } from './support/settings';

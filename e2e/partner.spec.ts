@@ -1,7 +1,8 @@
 import { createAccount, type Account } from './support/accounts';
+import { addPhoto, pressFirstButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createPaidOrder, createPartnerRestaurant } from './support/orders';
-import { addMenuItemPhoto, advanceOrder, clickButton } from './support/partner';
+import { advanceOrder } from './support/partner';
 
 async function fetchOrder({ api }: Account, orderId: string) {
   const params = { path: { order_id: orderId } };
@@ -19,11 +20,11 @@ test('a wrong pickup code keeps an order ready, and the right one collects it', 
   const { partner, customer, order } = await createOrderScenario();
   const page = await openPage(partner);
   await page.goto('/partner');
-  await clickButton(page, 'Accept');
+  await pressFirstButton(page, 'Accept');
   await page.getByRole('tab', { name: 'Preparing 1' }).click();
-  await clickButton(page, 'Mark ready');
+  await pressFirstButton(page, 'Mark ready');
   await page.getByRole('tab', { name: 'Ready 1' }).click();
-  await clickButton(page, 'Enter pickup code');
+  await pressFirstButton(page, 'Enter pickup code');
   const codeField = page.getByRole('textbox', { name: 'Pickup code' });
 
   await codeField.fill(order.pickupCode === '000000' ? '111111' : '000000');
@@ -68,9 +69,9 @@ test('a rejected order is refunded in full, with the reason', async ({ openPage 
   const page = await openPage(partner);
   await page.goto('/partner');
 
-  await clickButton(page, 'Reject');
+  await pressFirstButton(page, 'Reject');
   await page.getByRole('radio', { name: 'Item sold out' }).click();
-  await clickButton(page, 'Reject and refund');
+  await pressFirstButton(page, 'Reject and refund');
 
   await expect(page.getByText('No new orders')).toBeVisible();
   await expect
@@ -89,11 +90,11 @@ test('rejecting an order that has just expired is explained', async ({
   const { partner } = await createOrderScenario();
   const page = await openPage(partner);
   await page.goto('/partner');
-  await clickButton(page, 'Reject');
+  await pressFirstButton(page, 'Reject');
   await page.getByRole('radio', { name: 'Too busy' }).click();
 
   await advanceClock(15 * 60);
-  await clickButton(page, 'Reject and refund');
+  await pressFirstButton(page, 'Reject and refund');
 
   await expect(page.getByRole('dialog')).toContainText("expired because it wasn't accepted");
 });
@@ -119,14 +120,14 @@ test('a menu item added with a photo is seen by a customer', async ({ page, open
   const { restaurant, partner } = await createPartnerRestaurant();
   const partnerPage = await openPage(partner);
   await partnerPage.goto('/partner');
-  await clickButton(partnerPage, 'Menu');
-  await clickButton(partnerPage, 'Add item');
+  await pressFirstButton(partnerPage, 'Menu');
+  await pressFirstButton(partnerPage, 'Add item');
 
   await partnerPage.getByRole('textbox', { name: 'Name' }).fill('Mee rebus');
   await partnerPage.getByRole('textbox', { name: 'Price' }).fill('5.5');
   await partnerPage.getByRole('textbox', { name: 'Category' }).fill('Noodles');
-  await addMenuItemPhoto(partnerPage);
-  await clickButton(partnerPage, 'Save item');
+  await addPhoto(partnerPage);
+  await pressFirstButton(partnerPage, 'Save item');
   await expect(partnerPage.getByRole('button', { name: 'Edit Mee rebus, S$5.50' })).toBeVisible();
 
   await page.goto(`/restaurants/${restaurant.id}/menu`);
@@ -138,17 +139,17 @@ test('changed hours are saved and copied to the chosen day', async ({ openPage }
   const { partner } = await createPartnerRestaurant();
   const page = await openPage(partner);
   await page.goto('/partner');
-  await clickButton(page, 'Hours');
+  await pressFirstButton(page, 'Hours');
 
   await page.getByRole('button', { name: /^Friday/ }).click();
   await page.getByRole('radio', { name: 'Open' }).click();
-  await clickButton(page, 'Closes, 9:00 pm');
+  await pressFirstButton(page, 'Closes, 9:00 pm');
   await page.getByLabel('Selected time').fill('02:00');
-  await clickButton(page, 'Done');
-  await clickButton(page, 'Copy to other days');
+  await pressFirstButton(page, 'Done');
+  await pressFirstButton(page, 'Copy to other days');
   await page.getByRole('checkbox', { name: 'Saturday' }).click();
-  await clickButton(page, 'Copy');
-  await clickButton(page, 'Save hours');
+  await pressFirstButton(page, 'Copy');
+  await pressFirstButton(page, 'Save hours');
 
   await expect(page).toHaveURL(/\/partner$/);
   expect((await partner.api.GET('/partner/restaurant')).data!.hours).toMatchObject({

@@ -3,18 +3,17 @@ import fs from 'node:fs/promises';
 
 import { formatMoney } from '../src/utils/money';
 import { createAccount, type Account } from './support/accounts';
+import { addPhoto, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { waitForMail } from './support/mail';
 import { payThroughApi, payThroughSheet } from './support/payments';
 import {
-  addProofPhoto,
   chooseDate,
   createOffering,
   createPaidRegistration,
   fillRegistrationForm,
   getSeasonDate,
   openRegistrationForm,
-  pressButton,
 } from './support/registrations';
 import { signUpOnScreen } from './support/signInScreen';
 
@@ -81,7 +80,7 @@ test('a registration goes from the form to distributed, with proof', async ({
   await expect(page.getByLabel(/^Scheduled, done/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Cancel and refund' })).toBeHidden();
 
-  await addProofPhoto(staffPage);
+  await addPhoto(staffPage);
   await pressButton(staffPage, 'Mark performed');
   await staffPage.getByRole('textbox', { name: /^Proof note/ }).fill('Performed at 9 am.');
   await pressButton(staffPage, 'Confirm performed');

@@ -1,18 +1,9 @@
-import path from 'node:path';
-
-import { ROOT_DIRECTORY } from '../dev/scripts/settings';
 import { createAccount, type Account } from './support/accounts';
+import { addPhoto, confirmDialog, getButton, getTextField } from './support/controls';
 import { searchFor } from './support/directory';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/orderingScreens';
 import { createPartnerRestaurant } from './support/orders';
-import {
-  confirmDialog,
-  getTextField,
-  openPerson,
-  openRestaurantForm,
-  saveRestaurantForm,
-} from './support/staffScreens';
+import { openPerson, openRestaurantForm, saveRestaurantForm } from './support/staffScreens';
 
 async function fetchRestaurant({ api }: Account, id: string) {
   const params = { path: { restaurant_id: id } };
@@ -84,10 +75,7 @@ test('a dragged pin and a photo are saved with the form', async ({ page, signIn 
   const staff = await signIn({ role: 'staff' });
   await openRestaurantForm(page, restaurant.id);
 
-  await getButton(page, 'Add photo').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, /^Gallery/).click();
-  await (await fileChooser).setFiles(path.join(ROOT_DIRECTORY, 'assets/icon.png'));
+  await addPhoto(page);
   await getButton(page, 'Remove Photo 1').waitFor();
 
   const pin = getButton(page, 'Restaurant pin');

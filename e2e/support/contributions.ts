@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { normalizeBarcode } from '../../src/utils/barcode';
 import type { Account } from './accounts';
+import { pickFromGallery } from './controls';
 
 const PACK_TEXTS = {
   front: 'Awan<br>Berry Chews',
@@ -36,9 +37,7 @@ export async function addPackPhotos(page: Page) {
   for (const side of ['front', 'ingredients'] as const) {
     const buffer = await drawPackPhoto(page, side);
     await page.getByRole('button', { name: `Add photo: ${side}` }).click();
-    const chooser = page.waitForEvent('filechooser');
-    await page.getByRole('button', { name: 'Gallery' }).click();
-    await (await chooser).setFiles({ name: `${side}.jpg`, mimeType: 'image/jpeg', buffer });
+    await pickFromGallery(page, { name: `${side}.jpg`, mimeType: 'image/jpeg', buffer });
     await page.getByRole('button', { name: RegExp(`^View Photo \\d, ${side}`, 'i') }).waitFor();
     await page.getByRole('button', { name: 'Gallery' }).waitFor({ state: 'hidden' });
   }

@@ -1,10 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getButton } from './controls';
 import type { PartnerRestaurant } from './orders';
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Adds 2 × S$6.50 on the restaurant's menu. */
 export async function fillCart(page: Page, { restaurant }: PartnerRestaurant) {
@@ -24,3 +21,5 @@ export async function openCheckout(page: Page, partnerRestaurant: PartnerRestaur
 export function openPaymentSheet(page: Page) {
   return getButton(page, /^Continue to payment/).click();
 }
+
+export { getButton } from './controls';

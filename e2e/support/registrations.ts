@@ -1,13 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 import moment from 'moment';
 
-import { ROOT_DIRECTORY } from '../../dev/scripts/settings';
 import type { Schemas } from '../../src/services/api/types';
 import { formatMoney } from '../../src/utils/money';
 import type { Account } from './accounts';
+import { pressButton } from './controls';
 import { getServerTime } from './fixtures';
 import { payThroughApi } from './payments';
 
@@ -50,10 +49,6 @@ export async function createPaidRegistration(...parameters: Parameters<typeof cr
   return registration;
 }
 
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function openRegistrationForm(page: Page, offering: Offering) {
   await page.goto(`/services/${offering.type}`);
   await page.getByRole('radio', { name: formatMoney(offering.priceCents) }).click();
@@ -76,10 +71,4 @@ export async function chooseDate(page: Page, fieldLabel: string, date: string) {
   await page.getByLabel('Selected date').waitFor({ state: 'detached' });
 }
 
-export async function addProofPhoto(page: Page) {
-  await pressButton(page, 'Add photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^Gallery/);
-  await (await fileChooser).setFiles(path.join(ROOT_DIRECTORY, 'assets/icon.png'));
-  await page.getByRole('button', { name: 'View Photo 1' }).waitFor();
-}
+export { addPhoto as addProofPhoto } from './controls';

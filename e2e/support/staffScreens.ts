@@ -1,14 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton } from './orderingScreens';
-
-export function getTextField(page: Page, label: string) {
-  return page.getByRole('textbox', { name: label, exact: true });
-}
-
-export async function confirmDialog(page: Page, label: string) {
-  await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
-}
+import { getButton, getTextField } from './controls';
 
 export async function openRestaurantForm(page: Page, restaurantId: string) {
   await page.goto(`/staff/restaurants/${restaurantId}`);
@@ -26,3 +18,5 @@ export async function openPerson(page: Page, email: string) {
   await page.getByRole('searchbox', { name: 'Find by email' }).fill(email);
   await page.getByRole('button', { name: email }).click();
 }
+
+export { confirmDialog, getTextField } from './controls';
