@@ -12,7 +12,7 @@ from dulang.core.errors import InvalidInputError, PayloadTooLargeError
 
 MAX_PHOTO_BYTES = 1_500_000
 MAX_PHOTO_EDGE = 1600
-MAX_PHOTO_PIXEL_COUNT = 4_200_000
+MAX_PHOTO_PIXEL_COUNT = MAX_PHOTO_EDGE**2
 JPEG_QUALITY = 85
 
 # Decoding holds several copies of a photo, so the thread count bounds the process's memory.
