@@ -96,10 +96,11 @@ export function ListRow({
           </Text>
         ) : null}
         {isValueStacked && valueText}
+        {isValueStacked && accessory ? <View style={styles.row}>{accessory}</View> : null}
         {children}
       </View>
       {!isValueStacked && valueText}
-      {accessory}
+      {!isValueStacked && accessory}
       {selected && <Icon name="checkmark" size={22} />}
       {chevron && <Icon name={getChevronIcon(expanded)} size={18} />}
     </>
