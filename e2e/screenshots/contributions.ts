@@ -1,7 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { addPackPhotos, createBarcode, uploadContribution } from '../support/contributions';
+import { pressFirstButton } from '../support/controls';
 import { expect, setOffline, test } from '../support/fixtures';
-import { clickButton } from '../support/partner';
 import { API_URL } from '../support/settings';
 
 const OCR_TIMEOUT_MS = 90_000;
@@ -9,22 +9,22 @@ const OCR_TIMEOUT_MS = 90_000;
 test('contribute as a guest', async ({ page }) => {
   await page.goto('/contribute');
   await captureScreen(page, 'contribute-guest', 'What to photograph');
-  await clickButton(page, 'Scan the barcode');
-  await clickButton(page, 'Allow camera');
+  await pressFirstButton(page, 'Scan the barcode');
+  await pressFirstButton(page, 'Allow camera');
   await captureScreen(page, 'contribute-scanning', 'Point the camera');
 });
 
 test('contribute and upload', async ({ page, signIn }) => {
   await signIn();
   await page.goto('/contributions');
-  await clickButton(page, 'Contribute photos');
-  await clickButton(page, 'Send photos');
+  await pressFirstButton(page, 'Contribute photos');
+  await pressFirstButton(page, 'Send photos');
   await captureScreen(page, 'contribute-errors', 'Invalid barcode');
   await page.getByRole('textbox', { name: 'Barcode' }).fill(createBarcode());
   await addPackPhotos(page);
   await captureScreen(page, 'contribute-photos', 'Your photos');
   await setOffline(page, true);
-  await clickButton(page, 'Send photos');
+  await pressFirstButton(page, 'Send photos');
   await captureScreen(page, 'contributions-queued', 'Waiting to upload');
 
   await page.route(`${API_URL}/contributions/*/photos`, (route) =>
@@ -35,7 +35,7 @@ test('contribute and upload', async ({ page, signIn }) => {
   );
   await setOffline(page, false);
   await captureScreen(page, 'contributions-failed', 'Upload failed');
-  await clickButton(page, 'Delete');
+  await pressFirstButton(page, 'Delete');
   await captureScreen(page, 'contributions-delete', 'Delete these photos?');
 });
 
@@ -56,16 +56,16 @@ test('review', async ({ page, signIn }) => {
   await page.getByLabel('Use Berry Chews as the name').click();
   await page.getByRole('radio', { name: 'Doubtful' }).click();
   await captureScreen(page, 'review-status', 'Reasons shown to shoppers');
-  await clickButton(page, 'Approve');
+  await pressFirstButton(page, 'Approve');
   await expect(page).not.toHaveURL(RegExp(approved.id));
   await page.goto(`/staff/contributions/${approved.id}`);
   await captureScreen(page, 'review-unavailable', 'already been reviewed');
 
   await page.goto(`/staff/contributions/${rejected.id}`);
-  await clickButton(page, 'Reject');
-  await clickButton(page, 'Blurred');
+  await pressFirstButton(page, 'Reject');
+  await pressFirstButton(page, 'Blurred');
   await captureScreen(page, 'review-rejection');
-  await clickButton(page, 'Reject and send note');
+  await pressFirstButton(page, 'Reject and send note');
   await expect(page).not.toHaveURL(RegExp(rejected.id));
 
   await page.goto('/contributions');
@@ -79,7 +79,7 @@ test('staff products', async ({ page, signIn }) => {
   await captureScreen(page, 'staff-products', 'Chicken Curry Noodles');
   await page.getByLabel('Name, brand or barcode').fill('zzzz');
   await captureScreen(page, 'staff-products-no-match', 'No products match');
-  await clickButton(page, 'Add a product');
+  await pressFirstButton(page, 'Add a product');
   await captureScreen(page, 'staff-product-new', 'Type or scan the barcode');
   await page.goto('/staff/products/2000000000015');
   await captureScreen(page, 'staff-product', 'Product name');

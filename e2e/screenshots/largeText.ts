@@ -1,10 +1,11 @@
 // The main screens at 200% text size, with a name of 60 characters.
 import { createAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { pressFirstButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import { fillCart } from '../support/orderingScreens';
 import { createPaidOrder, createPartnerRestaurant } from '../support/orders';
-import { advanceOrder, clickButton } from '../support/partner';
+import { advanceOrder } from '../support/partner';
 import { SEEDED_BARCODES } from '../support/scanning';
 
 const RESTAURANT_NAME = 'Kedai Makan Selera Kampung Hajjah Maimunah dan Anak-Anak Dua';
@@ -43,7 +44,7 @@ test('ordering', async ({ page, signIn }) => {
   await captureScreen(page, 'large-text-restaurant', RESTAURANT_NAME);
   await fillCart(page, shop);
   await captureScreen(page, 'large-text-menu', 'S$6.50');
-  await clickButton(page, /^View cart/);
+  await pressFirstButton(page, /^View cart/);
   await captureScreen(page, 'large-text-checkout', 'Total');
 
   const order = await createPaidOrder(customer, shop);

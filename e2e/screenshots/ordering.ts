@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
+import { getButton } from '../support/controls';
 import { expect, setOffline, test } from '../support/fixtures';
-import { fillCart, getButton, openCheckout, openPaymentSheet } from '../support/orderingScreens';
+import { fillCart, openCheckout, openPaymentSheet } from '../support/orderingScreens';
 import { createPaidOrder, createPartnerRestaurant } from '../support/orders';
 import { payThroughSheet } from '../support/payments';
 

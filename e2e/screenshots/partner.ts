@@ -1,8 +1,9 @@
 import { createAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { addPhoto, pressFirstButton } from '../support/controls';
 import { setOffline, test } from '../support/fixtures';
 import { createPaidOrder, createPartnerRestaurant } from '../support/orders';
-import { addMenuItemPhoto, advanceOrder, clickButton } from '../support/partner';
+import { advanceOrder } from '../support/partner';
 import { API_URL } from '../support/settings';
 
 const LONG_NAME = 'Nasi padang set with beef rendang, sayur lodeh and a begedil';
@@ -27,19 +28,19 @@ test('partner console', async ({ openPage, advanceClock }) => {
   await createPaidOrder(customer, shop, [{ menuItemId: items[1]!.id, qty: 1, note: '' }]);
   await captureScreen(page, 'partner-new', '14 min to accept');
 
-  await clickButton(page, 'Reject');
+  await pressFirstButton(page, 'Reject');
   await page.getByRole('radio', { name: 'Too busy' }).click();
   await captureScreen(page, 'partner-reject');
-  await clickButton(page, 'Close');
+  await pressFirstButton(page, 'Close');
 
   await page.getByRole('tab', { name: 'Preparing' }).click();
   await captureScreen(page, 'partner-preparing', 'Mark ready');
   await page.getByRole('tab', { name: 'Ready' }).click();
   await captureScreen(page, 'partner-overdue', 'Enter pickup code');
-  await clickButton(page, 'Enter pickup code');
+  await pressFirstButton(page, 'Enter pickup code');
   await page.getByRole('textbox', { name: 'Pickup code' }).fill('000000');
   await captureScreen(page, 'partner-wrong-code', "That code doesn't match");
-  await clickButton(page, 'Close');
+  await pressFirstButton(page, 'Close');
 
   await page.getByRole('tab', { name: 'Done' }).click();
   await page.getByRole('switch', { name: 'Accepting orders' }).click();
@@ -48,7 +49,7 @@ test('partner console', async ({ openPage, advanceClock }) => {
   await page.getByRole('tab', { name: 'New' }).click();
   await setOffline(page, true);
   await captureScreen(page, 'partner-disconnected', 'You may be missing new orders');
-  await clickButton(page, 'Accept');
+  await pressFirstButton(page, 'Accept');
   await captureScreen(page, 'partner-action-error', "We couldn't update order");
 });
 
@@ -57,31 +58,31 @@ test('partner menu and hours', async ({ openPage }) => {
   const page = await openPage(partner);
   await page.goto('/partner');
 
-  await clickButton(page, 'Hours');
-  await clickButton(page, /^Tuesday/);
+  await pressFirstButton(page, 'Hours');
+  await pressFirstButton(page, /^Tuesday/);
   await page.getByRole('radio', { name: 'Open' }).click();
-  await clickButton(page, 'Add another period');
+  await pressFirstButton(page, 'Add another period');
   await captureScreen(page, 'partner-hours');
-  await clickButton(page, 'Copy to other days');
+  await pressFirstButton(page, 'Copy to other days');
   await page.getByRole('checkbox', { name: 'Every day' }).click();
   await captureScreen(page, 'partner-hours-copy');
-  await clickButton(page, 'Copy');
-  await clickButton(page, 'Save hours');
+  await pressFirstButton(page, 'Copy');
+  await pressFirstButton(page, 'Save hours');
 
-  await clickButton(page, 'Menu');
-  await clickButton(page, 'Add item');
-  await clickButton(page, 'Save item');
+  await pressFirstButton(page, 'Menu');
+  await pressFirstButton(page, 'Add item');
+  await pressFirstButton(page, 'Save item');
   await captureScreen(page, 'partner-item-invalid', 'Enter a name');
   await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME);
   await page.getByRole('textbox', { name: 'Price' }).fill('12.9');
   await page.getByRole('radio', { name: 'Rice' }).click();
-  await addMenuItemPhoto(page);
-  await clickButton(page, 'Save item');
+  await addPhoto(page);
+  await pressFirstButton(page, 'Save item');
   await captureScreen(page, 'partner-menu', 'S$12.90');
-  await clickButton(page, 'Reorder');
+  await pressFirstButton(page, 'Reorder');
   await captureScreen(page, 'partner-menu-reorder');
-  await clickButton(page, 'Done');
-  await clickButton(page, /^Edit Nasi padang/);
+  await pressFirstButton(page, 'Done');
+  await pressFirstButton(page, /^Edit Nasi padang/);
   await captureScreen(page, 'partner-item', 'Delete item');
 
   for (const { id } of items) {
@@ -89,8 +90,8 @@ test('partner menu and hours', async ({ openPage }) => {
       params: { path: { item_id: id } },
     });
   }
-  await clickButton(page, 'Delete item');
-  await clickButton(page, 'Delete');
+  await pressFirstButton(page, 'Delete item');
+  await pressFirstButton(page, 'Delete');
   await captureScreen(page, 'partner-menu-empty', 'Your menu is empty');
 });
 
@@ -127,9 +128,9 @@ test('staff orders', async ({ page, signIn }) => {
   await page.route(`${API_URL}/staff/refunds/*/retry`, (route) => route.fulfill({ json: refund }));
   await page.getByRole('tab', { name: 'All orders' }).click();
   await page.getByRole('tab', { name: 'Failing refunds' }).click();
-  await clickButton(page, 'Retry refund');
+  await pressFirstButton(page, 'Retry refund');
   await captureScreen(page, 'staff-refunds-failing', 'It failed again');
 
-  await clickButton(page, `Order ${order.number}`);
+  await pressFirstButton(page, `Order ${order.number}`);
   await captureScreen(page, 'staff-order', 'Received');
 });

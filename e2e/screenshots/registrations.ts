@@ -1,10 +1,9 @@
 import { createAccount } from '../support/accounts';
 import { createApiClient } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
+import { addPhoto, pressFirstButton } from '../support/controls';
 import { setOffline, test } from '../support/fixtures';
-import { clickButton } from '../support/partner';
 import {
-  addProofPhoto,
   chooseDate,
   createPaidRegistration,
   createRegistration,
@@ -32,12 +31,12 @@ test('services and the form', async ({ page, signIn }) => {
   await page.goto('/services/aqiqah');
   await captureScreen(page, 'registration-form', 'Shares');
   await fillRegistrationForm(page, ['Yusuf bin Ahmad', LONG_NAME, 'Maryam binti Ahmad']);
-  await clickButton(page, /^Continue to payment/);
+  await pressFirstButton(page, /^Continue to payment/);
   await captureScreen(page, 'registration-form-invalid', 'At most 2 names');
-  await clickButton(page, 'Remove name 3');
-  await clickButton(page, /^Continue to payment/);
+  await pressFirstButton(page, 'Remove name 3');
+  await pressFirstButton(page, /^Continue to payment/);
   await captureScreen(page, 'registration-form-payment', 'Pay now');
-  await clickButton(page, 'Close');
+  await pressFirstButton(page, 'Close');
   await setOffline(page, true);
   await captureScreen(page, 'registration-form-disconnected', /^I appoint/);
 });
@@ -56,32 +55,32 @@ test('a registration in each state, for its registrant and for staff', async ({
   await page.goto(`/registrations/${unpaid.id}`);
   await captureScreen(page, 'registration-unpaid', /^Pay by/);
   await page.goto(`/registrations/${cancelled.id}`);
-  await clickButton(page, 'Cancel and refund');
+  await pressFirstButton(page, 'Cancel and refund');
   await captureScreen(page, 'registration-cancel', 'Keep registration');
-  await clickButton(page, 'Yes, cancel it');
+  await pressFirstButton(page, 'Yes, cancel it');
   await captureScreen(page, 'registration-refunded', /refunded\./);
 
   const staffPage = await openPage(await createAccount({ role: 'staff' }));
   await staffPage.goto('/staff/registrations');
   await staffPage.getByRole('checkbox', { name: `Select registration ${paid.number}` }).click();
   await captureScreen(staffPage, 'staff-registrations', '1 selected');
-  await clickButton(staffPage, 'Schedule');
+  await pressFirstButton(staffPage, 'Schedule');
   await chooseDate(staffPage, 'Date at the farm', await getSeasonDate(0));
   await captureScreen(staffPage, 'staff-registrations-schedule', 'Confirm date');
-  await clickButton(staffPage, 'Confirm date');
+  await pressFirstButton(staffPage, 'Confirm date');
 
   await page.goto(`/registrations/${paid.id}`);
   await captureScreen(page, 'registration-scheduled', /^The farm will perform/);
   await staffPage.goto(`/staff/registrations/${paid.id}`);
-  await addProofPhoto(staffPage);
+  await addPhoto(staffPage);
   await captureScreen(staffPage, 'staff-registration', 'Move date');
   await captureScreen(staffPage, 'staff-registration-payment', "Provider's reference");
-  await clickButton(staffPage, 'Mark performed');
+  await pressFirstButton(staffPage, 'Mark performed');
   await staffPage.getByRole('textbox', { name: /^Proof note/ }).fill('Performed at 9 am.');
   await captureScreen(staffPage, 'staff-registration-perform', 'Confirm performed');
-  await clickButton(staffPage, 'Confirm performed');
-  await clickButton(staffPage, 'Mark distributed');
-  await clickButton(staffPage, 'Confirm distributed');
+  await pressFirstButton(staffPage, 'Confirm performed');
+  await pressFirstButton(staffPage, 'Mark distributed');
+  await pressFirstButton(staffPage, 'Confirm distributed');
 
   await captureScreen(page, 'registration-distributed', 'Share summary');
   await captureScreen(page, 'registration-receipt', 'Total paid');
@@ -95,8 +94,8 @@ test('offerings', async ({ page, signIn }) => {
   await signIn({ role: 'staff' });
   await page.goto('/staff/offerings');
   await captureScreen(page, 'staff-offerings', 'Aqiqah · Goat');
-  await clickButton(page, 'Add an offering');
-  await clickButton(page, 'Save offering');
+  await pressFirstButton(page, 'Add an offering');
+  await pressFirstButton(page, 'Save offering');
   await captureScreen(page, 'staff-offering-invalid', /^Enter a price/);
   await page.goto(`/staff/offerings/${(await fetchSeededOffering('qurban')).id}`);
   await captureScreen(page, 'staff-offering', 'Show in Services');

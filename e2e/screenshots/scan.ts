@@ -1,7 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { createBarcode } from '../support/contributions';
+import { pressFirstButton } from '../support/controls';
 import { expect, setOffline, test } from '../support/fixtures';
-import { clickButton } from '../support/partner';
 import {
   checkIngredients,
   getStatusCard,
@@ -17,9 +17,9 @@ const PRODUCTS_PATTERN = `${API_URL}/products/*`;
 test('camera permission and manual entry', async ({ page }) => {
   await page.goto('/scan');
   await captureScreen(page, 'scan-permission', 'Scan with your camera');
-  await clickButton(page, 'Continue');
+  await pressFirstButton(page, 'Continue');
   await captureScreen(page, 'scan-camera', 'Hold the barcode');
-  await clickButton(page, 'Simulate denied permission');
+  await pressFirstButton(page, 'Simulate denied permission');
   await captureScreen(page, 'scan-denied', 'Camera access is off');
   await typeBarcode(page, '12345678');
   await captureScreen(page, 'scan-entry', 'Invalid barcode');
@@ -29,10 +29,10 @@ test('scans that open no product', async ({ page }) => {
   await openCamera(page);
   await scanBarcode(page, '12345678');
   await captureScreen(page, 'scan-invalid', 'Invalid barcode');
-  await clickButton(page, 'Scan again');
+  await pressFirstButton(page, 'Scan again');
   await scanBarcode(page, createBarcode());
   await captureScreen(page, 'scan-not-found', 'Not in database yet');
-  await clickButton(page, 'Scan another');
+  await pressFirstButton(page, 'Scan another');
   await setOffline(page, true);
   await scanBarcode(page, createBarcode());
   await captureScreen(page, 'scan-offline', "You're offline");
@@ -69,9 +69,9 @@ test('scan history and a saved product', async ({ page }) => {
   const { certified, expired, doubtful, likelyNotHalal } = SEEDED_BARCODES;
   for (const barcode of [certified, createBarcode(), expired, likelyNotHalal, doubtful]) {
     await scanBarcode(page, barcode);
-    await clickButton(page, 'Scan another');
+    await pressFirstButton(page, 'Scan another');
   }
-  await clickButton(page, 'Scan history');
+  await pressFirstButton(page, 'Scan history');
   await captureScreen(page, 'scans', 'Kaya Spread');
   await setOffline(page, true);
   await page.getByRole('button', { name: 'Fruit Gummies' }).click();

@@ -2,10 +2,10 @@ import type { Locator, Page } from '@playwright/test';
 
 import { createAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { confirmDialog, getButton, getTextField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/orderingScreens';
 import { createPartnerRestaurant } from '../support/orders';
-import { confirmDialog, getTextField, openPerson } from '../support/staffScreens';
+import { openPerson } from '../support/staffScreens';
 
 const LISTS = [
   { name: 'staff-restaurants', url: '/staff/restaurants' },

@@ -3,9 +3,9 @@ import type { Page, Route } from '@playwright/test';
 
 import { createAccount, type Account } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { pressFirstButton } from '../support/controls';
 import { setOffline, test } from '../support/fixtures';
 import { createPartnerRestaurant } from '../support/orders';
-import { clickButton } from '../support/partner';
 import { SEEDED_BARCODES } from '../support/scanning';
 import { API_URL } from '../support/settings';
 
@@ -96,7 +96,7 @@ async function captureQueryStates(page: Page, name: string, url: string) {
   await captureScreen(page, `${name}-error`, "We couldn't load this");
 
   await setOffline(page, true);
-  await clickButton(page, 'Try again');
+  await pressFirstButton(page, 'Try again');
   await captureScreen(page, `${name}-offline`, "You're offline");
 }
 

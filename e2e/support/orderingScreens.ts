@@ -21,5 +21,3 @@ export async function openCheckout(page: Page, partnerRestaurant: PartnerRestaur
 export function openPaymentSheet(page: Page) {
   return getButton(page, /^Continue to payment/).click();
 }
-
-export { getButton } from './controls';

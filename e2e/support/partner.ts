@@ -6,5 +6,3 @@ export async function advanceOrder({ api }: Account, orderId: string, state: 'ac
   await api.POST('/partner/orders/{order_id}/accept', { params });
   if (state === 'ready') await api.POST('/partner/orders/{order_id}/ready', { params });
 }
-
-export { addPhoto as addMenuItemPhoto, pressFirstButton as clickButton } from './controls';

@@ -70,5 +70,3 @@ export async function chooseDate(page: Page, fieldLabel: string, date: string) {
   await pressButton(page, 'Done');
   await page.getByLabel('Selected date').waitFor({ state: 'detached' });
 }
-
-export { addPhoto as addProofPhoto } from './controls';

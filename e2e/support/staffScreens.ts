@@ -18,5 +18,3 @@ export async function openPerson(page: Page, email: string) {
   await page.getByRole('searchbox', { name: 'Find by email' }).fill(email);
   await page.getByRole('button', { name: email }).click();
 }
-
-export { confirmDialog, getTextField } from './controls';
