@@ -62,7 +62,8 @@ export function OrderStatusView({ order, query }: OrderStatusViewProps): ReactEl
         <View aria-live="polite" style={styles.summaryText}>
           <Text variant="title">{title}</Text>
           <Text variant="caption" tone="secondary">
-            Pickup {formatDateTimePhrase(order.pickupAt, order.utcOffsetMinutes)}
+            {isOrderActive(order) ? 'Pickup' : 'Pickup was due'}{' '}
+            {formatDateTimePhrase(order.pickupAt, order.utcOffsetMinutes)}
           </Text>
         </View>
       </View>

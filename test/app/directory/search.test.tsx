@@ -84,6 +84,13 @@ test('Clear filters removes the text and the filters', async () => {
   expect(screen.getByRole('checkbox', { name: 'Certified' })).not.toBeChecked();
 });
 
+test('a country without restaurants offers no filters to clear', async () => {
+  await renderDirectory('/search', { replies: { 'GET /restaurants': buildRestaurantPage([]) } });
+
+  expect(await screen.findByText('No restaurants here yet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Clear filters' })).toBeNull();
+});
+
 test('a failed search without cached results can be retried', async () => {
   const app = await renderDirectory('/search', {
     replies: { 'GET /restaurants': createErrorReply(500) },
