@@ -34,7 +34,7 @@ test('signing out revokes the session', async ({ page, signIn }) => {
   const { api } = await signIn();
   await page.goto('/account');
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).last().click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByRole('button', { name: 'Sign in or sign up' })).toBeVisible();
   await expect(api.GET('/me')).rejects.toThrow('401');

@@ -83,3 +83,17 @@ test('opening a reviewed product does not restore a flag that its reviewer remov
   expect(app.network.getRequests('POST /ingredients/check')).toHaveLength(1);
   expect(screen.queryByRole('button', { name: 'Remove Gelatine' })).toBeNull();
 });
+
+test('withdrawing a certificate clears the note that vouched for it', async () => {
+  const app = await openStaffScreen(PRODUCT_PATH, {
+    [`GET ${PRODUCT_PATH}`]: buildStaffProduct({
+      storedStatus: 'certified',
+      certifier: 'MUIS',
+      confidenceNote: 'We checked the certificate.',
+    }),
+  });
+
+  await saveWithStatus(app, /Likely Halal/);
+
+  expect(app.network.getRequests(`PUT ${PRODUCT_PATH}`)[0].body.confidenceNote).toBeFalsy();
+});
