@@ -12,7 +12,8 @@ from dulang.core.errors import InvalidInputError, PayloadTooLargeError
 
 MAX_PHOTO_BYTES = 1_500_000
 MAX_PHOTO_EDGE = 1600
-MAX_PHOTO_PIXEL_COUNT = MAX_PHOTO_EDGE**2
+# A 12-megapixel camera photo, decoded at half its width and height.
+MAX_DECODED_PIXEL_COUNT = 3_100_000
 JPEG_QUALITY = 85
 
 # Decoding holds several copies of a photo, so the thread count bounds the process's memory.
@@ -30,13 +31,18 @@ async def read_uploaded_photo(upload: UploadFile) -> bytes:
 def _encode_photo(file: BinaryIO) -> bytes:
     try:
         with Image.open(file, formats=["JPEG", "PNG"]) as image:
-            # Opening reads only the header, so this check precedes the allocation.
-            if image.width * image.height > MAX_PHOTO_PIXEL_COUNT:
+            # Opening reads only the header, so these checks precede the allocation. Only a
+            # baseline JPEG can be decoded at half size without holding all of its pixels.
+            if _is_too_large(image) and not image.info.get("progressive"):
+                image.draft(None, (max(image.width // 2, 1), max(image.height // 2, 1)))
+            if _is_too_large(image):
                 raise Image.DecompressionBombError
             image.thumbnail((MAX_PHOTO_EDGE, MAX_PHOTO_EDGE))
             upright_image = ImageOps.exif_transpose(image).convert("RGB")
     except Image.DecompressionBombError as error:
-        raise _build_too_large_error(f"photo exceeds {MAX_PHOTO_PIXEL_COUNT} pixels") from error
+        raise _build_too_large_error(
+            f"decoded photo exceeds {MAX_DECODED_PIXEL_COUNT} pixels"
+        ) from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidInputError(
             code="invalid_photo",
@@ -49,6 +55,10 @@ def _encode_photo(file: BinaryIO) -> bytes:
     output = io.BytesIO()
     upright_image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
+
+
+def _is_too_large(image: Image.Image) -> bool:
+    return image.width * image.height > MAX_DECODED_PIXEL_COUNT
 
 
 def _build_too_large_error(detail: str) -> PayloadTooLargeError:

@@ -125,7 +125,7 @@ async def test_photo_is_stored_upright_and_scaled_without_gps(client, customer_h
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
     exif[ExifTags.Base.GPSInfo] = {ExifTags.GPS.GPSLatitude: (1.0, 18.0, 0.0)}
-    content = build_photo(size=(1800, 1350), exif=exif)
+    content = build_photo(size=(4000, 3000), exif=exif)
 
     response = await post_photos(client, customer_headers, draft_id, contents=[content])
 
