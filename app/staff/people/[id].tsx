@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { QueryBoundary } from '@/components/app/QueryBoundary';
 import { RoleGate } from '@/components/app/RoleGate';
-import { PERSON_THUMBNAIL_SIZE, PersonCard } from '@/components/people/PersonCard';
-import { RoleActions } from '@/components/people/RoleActions';
+import { PERSON_THUMBNAIL_SIZE, PersonCard } from '@/components/staff/people/PersonCard';
+import { RoleActions } from '@/components/staff/people/RoleActions';
 import { RecordHistory } from '@/components/staff/RecordHistory';
 import { ListSkeleton, Screen } from '@/components/ui';
 import { usePerson } from '@/hooks/usePeople';

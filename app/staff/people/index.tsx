@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { PaginatedList } from '@/components/app/PaginatedList';
 import { RoleGate } from '@/components/app/RoleGate';
-import { PERSON_THUMBNAIL_SIZE, PersonCard } from '@/components/people/PersonCard';
+import { PERSON_THUMBNAIL_SIZE, PersonCard } from '@/components/staff/people/PersonCard';
 import { Screen, SearchField, StateView, Text } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePeople } from '@/hooks/usePeople';

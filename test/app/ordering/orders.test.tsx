@@ -21,7 +21,6 @@ import { buildOrder, buildPaymentSummary, buildRefund, TEST_INTENT } from '../..
 import { advanceTime, renderApp, renderComponent } from '../../support/render';
 import { buildRestaurantPage } from '../../support/restaurants';
 import { buildUser } from '../../support/users';
-import { pressButton } from './pressButton';
 
 const ORDER_ROUTE = 'GET /orders/order-1';
 
@@ -82,12 +81,12 @@ describe('Order Status', () => {
 
   test('a cancellation that loses to the acceptance says so', async () => {
     const app = await renderOrder();
-    await pressButton(app, 'Cancel order');
+    await app.pressControl('Cancel order');
     app.network.setReplies({
       'POST /orders/order-1/cancel': createErrorReply(409, 'This order has been accepted.'),
       [ORDER_ROUTE]: buildOrder({ state: 'accepted' }),
     });
-    await pressButton(app, 'Cancel and refund');
+    await app.pressControl('Cancel and refund');
 
     expect(await screen.findByText('Being prepared')).toBeOnTheScreen();
     expect(screen.getByText('This order has been accepted.')).toBeOnTheScreen();
@@ -97,18 +96,18 @@ describe('Order Status', () => {
   test('an unpaid order can be paid here', async () => {
     const payment = buildPaymentSummary('declined');
     const app = await renderOrder({ state: 'pending_payment', pickupCode: null, payment });
-    await pressButton(app, 'Continue to payment');
+    await app.pressControl('Continue to payment');
     await screen.findByText('Payment declined.');
     app.network.setReplies({ 'POST /payments/intents': TEST_INTENT, [ORDER_ROUTE]: buildOrder() });
-    await pressButton(app, 'Try again');
+    await app.pressControl('Try again');
 
     expect(await screen.findByText('048 213')).toBeOnTheScreen();
   });
 
   test('Directions and Call hand the restaurant to other apps', async () => {
     const app = await renderOrder();
-    await pressButton(app, 'Directions');
-    await pressButton(app, 'Call');
+    await app.pressControl('Directions');
+    await app.pressControl('Call');
 
     const { openDirections, openDialer } = app.adapters.externalApps;
     expect(openDirections).toHaveBeenCalledWith(expect.objectContaining({ lat: 1.3052 }));
@@ -120,9 +119,9 @@ describe('Order again', () => {
   test("it says what changed, and uses today's prices", async () => {
     const app = await renderOrder({ state: 'collected' });
     app.network.setReplies({ [MENU_ROUTE]: buildMenu([buildMenuItem({ priceCents: 700 })]) });
-    await pressButton(app, 'Order again');
+    await app.pressControl('Order again');
     expect(await screen.findByText(/is now S\$7.00/)).toBeOnTheScreen();
-    await pressButton(app, 'Continue');
+    await app.pressControl('Continue');
 
     expect(await screen.findByLabelText('Continue to payment, S$14.00')).toBeOnTheScreen();
   });
@@ -130,7 +129,8 @@ describe('Order again', () => {
   test('it asks before replacing a cart', async () => {
     const cart = buildCart({ restaurantId: 'restaurant-2', restaurantName: 'Prata Pagi' });
     useCartStore.getState().setCart(cart);
-    await pressButton(await renderOrder({ state: 'collected' }), 'Order again');
+    const app = await renderOrder({ state: 'collected' });
+    await app.pressControl('Order again');
 
     expect(await screen.findByText('This replaces your cart from Prata Pagi.')).toBeOnTheScreen();
     expect(useCartStore.getState().cart).toEqual(cart);
@@ -139,7 +139,7 @@ describe('Order again', () => {
   test('it stays on the order when nothing is left', async () => {
     const app = await renderOrder({ state: 'collected' });
     app.network.setReplies({ [MENU_ROUTE]: buildMenu([]) });
-    await pressButton(app, 'Order again');
+    await app.pressControl('Order again');
 
     expect(await screen.findByText(/is no longer on the menu/)).toBeOnTheScreen();
     expect(app.getPathname()).toBe('/orders/order-1');
@@ -155,7 +155,8 @@ describe('Orders', () => {
   test('an order that was only listed shows its code after an offline restart', async () => {
     const app = await renderApp('/orders', buildListOptions({ active: [buildOrder()] }));
     await screen.findByText('Paid');
-    await pressButton(await app.restart('/orders', { isOnline: false }), /Nasi Lemak Daun/);
+    const restarted = await app.restart('/orders', { isOnline: false });
+    await restarted.pressControl(/Nasi Lemak Daun/);
 
     expect(await screen.findByText('048 213')).toBeOnTheScreen();
   });
@@ -163,7 +164,7 @@ describe('Orders', () => {
   test('signing out removes an opened order from the device', async () => {
     const app = await renderApp('/orders', buildListOptions({ active: [buildOrder()] }));
     app.network.setReplies({ [ORDER_ROUTE]: buildOrder() });
-    await pressButton(app, /Nasi Lemak Daun/);
+    await app.pressControl(/Nasi Lemak Daun/);
     await screen.findByText('048 213');
     const refusal = createErrorReply(401);
     app.network.setReplies({ 'GET /orders': refusal, [ORDER_ROUTE]: refusal });
@@ -180,7 +181,7 @@ describe('Orders', () => {
       'GET /restaurants': buildRestaurantPage([]),
       'GET /restaurants/cuisines': { items: [] },
     });
-    await pressButton(app, 'Find a restaurant');
+    await app.pressControl('Find a restaurant');
     await advanceTime(100);
 
     const { query } = app.network.getRequests('GET /restaurants').at(-1)!;
@@ -193,7 +194,7 @@ describe('ActiveOrderCard', () => {
     const options = buildListOptions({ active: [buildOrder({ state: 'ready' })] });
     const app = await renderComponent(<ActiveOrderCard />, options);
     app.network.setReplies({ [ORDER_ROUTE]: buildOrder() });
-    await pressButton(app, /^Ready to collect/);
+    await app.pressControl(/^Ready to collect/);
 
     await waitFor(() => expect(app.getPathname()).toBe('/orders/order-1'));
   });

@@ -19,26 +19,28 @@ async function openMenu(path: string, replies: Replies = {}) {
     user: PARTNER,
     replies: { 'GET /partner/menu': MENU, ...replies },
   });
-  const press = async (name: string | RegExp, role = 'button') =>
+  const pressFirstControl = async (name: string | RegExp, role = 'button') =>
     app.events.press((await screen.findAllByRole(role, { name }))[0]!);
-  return { ...app, press };
+  return { ...app, pressFirstControl };
 }
 
 test('an item shows as sold out before the server answers', async () => {
-  const { press, network } = await openMenu('', { [`PATCH ${ITEM_ROUTE}`]: withholdReply });
+  const { pressFirstControl, network } = await openMenu('', {
+    [`PATCH ${ITEM_ROUTE}`]: withholdReply,
+  });
 
-  await press('Nasi lemak ayam available', 'switch');
+  await pressFirstControl('Nasi lemak ayam available', 'switch');
 
   expect(await screen.findByText('Sold out')).toBeVisible();
   expect(network.getRequests(`PATCH ${ITEM_ROUTE}`)[0]!.body).toEqual({ available: false });
 });
 
 test('marking an item sold out while offline is undone, with the reason', async () => {
-  const { press, setOnline } = await openMenu('');
+  const { pressFirstControl, setOnline } = await openMenu('');
   await screen.findByText('Teh tarik');
   await setOnline(false);
 
-  await press('Nasi lemak ayam available', 'switch');
+  await pressFirstControl('Nasi lemak ayam available', 'switch');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/We can't reach Dulang/);
   await waitFor(() => expect(screen.queryByText('Sold out')).toBeNull());
@@ -48,10 +50,12 @@ test.each([
   ['Move Nasi goreng up', ['item-2', 'item-1', 'item-3']],
   ['Move Rice down', ['item-3', 'item-1', 'item-2']],
 ])('"%s" saves the whole order', async (label, itemIds) => {
-  const { press, network } = await openMenu('', { 'PUT /partner/menu/order': undefined });
+  const { pressFirstControl, network } = await openMenu('', {
+    'PUT /partner/menu/order': undefined,
+  });
 
-  await press('Reorder');
-  await press(label);
+  await pressFirstControl('Reorder');
+  await pressFirstControl(label);
 
   await waitFor(() =>
     expect(network.getRequests('PUT /partner/menu/order')[0]?.body).toEqual({ itemIds })
@@ -60,40 +64,40 @@ test.each([
 
 test('a category is renamed', async () => {
   const route = 'POST /partner/menu/rename-category';
-  const { press, network } = await openMenu('', { [route]: undefined });
+  const { pressFirstControl, network } = await openMenu('', { [route]: undefined });
 
-  await press('Rename');
+  await pressFirstControl('Rename');
   fireEvent.changeText(screen.getByLabelText('Category name'), 'Mains');
-  await press('Save');
+  await pressFirstControl('Save');
 
   await waitFor(() => expect(screen.queryByLabelText('Category name')).toBeNull());
   expect(network.getRequests(route)[0]!.body).toEqual({ name: 'Rice', newName: 'Mains' });
 });
 
 test('an empty form shows an error for each required field', async () => {
-  const { press } = await openMenu('/new');
+  const { pressFirstControl } = await openMenu('/new');
 
-  await press('Save item');
+  await pressFirstControl('Save item');
 
   expect(await screen.findAllByRole('alert')).toHaveLength(3);
 });
 
 test('saving again after a failed upload does not create a second item', async () => {
-  const { press, network, getPathname } = await openMenu('/new', {
+  const { pressFirstControl, network, getPathname } = await openMenu('/new', {
     'POST /partner/menu/items': ITEM,
     [`PATCH ${ITEM_ROUTE}`]: ITEM,
     [`PUT ${ITEM_ROUTE}/photo`]: createErrorReply(500),
   });
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Mee rebus');
   fireEvent.changeText(screen.getByLabelText('Price'), '5.5');
-  await press('Rice', 'radio');
-  await press('Add photo');
-  await press('Gallery');
-  await press('Save item');
+  await pressFirstControl('Rice', 'radio');
+  await pressFirstControl('Add photo');
+  await pressFirstControl('Gallery');
+  await pressFirstControl('Save item');
   await screen.findByRole('alert');
 
   network.setReplies({ [`PUT ${ITEM_ROUTE}/photo`]: ITEM });
-  await press('Save item');
+  await pressFirstControl('Save item');
 
   await waitFor(() => expect(getPathname()).toBe('/partner/menu'));
   expect(network.getRequests('POST /partner/menu/items').map(({ body }) => body)).toEqual([
@@ -102,12 +106,12 @@ test('saving again after a failed upload does not create a second item', async (
 });
 
 test('editing the price leaves the photo and the availability alone', async () => {
-  const { press, network, getPathname } = await openMenu('/item-1', {
+  const { pressFirstControl, network, getPathname } = await openMenu('/item-1', {
     [`PATCH ${ITEM_ROUTE}`]: ITEM,
   });
 
   fireEvent.changeText(await screen.findByDisplayValue('6.50'), '7');
-  await press('Save item');
+  await pressFirstControl('Save item');
 
   await waitFor(() => expect(getPathname()).toBe('/partner/menu'));
   const { body } = network.getRequests(`PATCH ${ITEM_ROUTE}`)[0]!;
@@ -116,25 +120,25 @@ test('editing the price leaves the photo and the availability alone', async () =
 });
 
 test('a removed photo is deleted on saving', async () => {
-  const { press, network } = await openMenu('/item-1', {
+  const { pressFirstControl, network } = await openMenu('/item-1', {
     [`PATCH ${ITEM_ROUTE}`]: ITEM,
     [`DELETE ${ITEM_ROUTE}/photo`]: ITEM,
   });
 
-  await press('Remove Photo 1');
-  await press('Save item');
+  await pressFirstControl('Remove Photo 1');
+  await pressFirstControl('Save item');
 
   await waitFor(() => expect(network.getRequests(`DELETE ${ITEM_ROUTE}/photo`)).toHaveLength(1));
 });
 
 test('an item is deleted only after confirmation', async () => {
-  const { press, network, getPathname } = await openMenu('/item-1', {
+  const { pressFirstControl, network, getPathname } = await openMenu('/item-1', {
     [`DELETE ${ITEM_ROUTE}`]: undefined,
   });
 
-  await press('Delete item');
+  await pressFirstControl('Delete item');
   expect(network.getRequests(`DELETE ${ITEM_ROUTE}`)).toHaveLength(0);
-  await press('Delete');
+  await pressFirstControl('Delete');
 
   await waitFor(() => expect(getPathname()).toBe('/partner/menu'));
 });

@@ -27,16 +27,16 @@ async function openGroup(group: ConsoleGroup, orders: PartnerOrder[], replies: R
   });
   await app.events.press(await screen.findByRole('tab', { name: new RegExp(group, 'i') }));
   await screen.findByText('Order 1042');
-  const pressButton = async (name: string) =>
+  const pressFirstButton = async (name: string) =>
     app.events.press((await screen.findAllByRole('button', { name }))[0]!);
-  return { ...app, pressButton };
+  return { ...app, pressFirstButton };
 }
 
 test('an accepted order leaves New before the list is refetched', async () => {
   const app = await openGroup('new', [NEW_ORDER], { [ACCEPT_ROUTE]: ACCEPTED_ORDER });
   app.network.setReplies({ 'GET /partner/orders': withholdReply });
 
-  await app.pressButton('Accept');
+  await app.pressFirstButton('Accept');
 
   expect(await screen.findByText('No new orders')).toBeVisible();
 });
@@ -46,9 +46,9 @@ test('a double tap does not accept the order that moves up', async () => {
   const app = await openGroup('new', [NEW_ORDER, nextOrder], { [ACCEPT_ROUTE]: ACCEPTED_ORDER });
   app.network.setReplies(buildConsoleReplies({ new: [nextOrder] }));
 
-  await app.pressButton('Accept');
+  await app.pressFirstButton('Accept');
   await waitFor(() => expect(screen.queryByText('Order 1042')).toBeNull());
-  await app.pressButton('Accept');
+  await app.pressFirstButton('Accept');
 
   expect(app.network.getRequests('POST /partner/orders/order-2/accept')).toHaveLength(0);
 });
@@ -60,7 +60,7 @@ test('a 409 is explained after the order has left the list', async () => {
   });
   app.network.setReplies(buildConsoleReplies({}));
 
-  await app.pressButton('Accept');
+  await app.pressFirstButton('Accept');
 
   await screen.findByText('No new orders');
   expect(screen.getByRole('alert')).toHaveTextContent(`Order 1042 had already changed. ${message}`);
@@ -69,8 +69,8 @@ test('a 409 is explained after the order has left the list', async () => {
 test('rejecting needs a reason', async () => {
   const app = await openGroup('new', [NEW_ORDER], {});
 
-  await app.pressButton('Reject');
-  await app.pressButton('Reject and refund');
+  await app.pressFirstButton('Reject');
+  await app.pressFirstButton('Reject and refund');
 
   expect(await screen.findByText('Choose or type a reason')).toBeVisible();
   expect(app.network.getRequests(REJECT_ROUTE)).toHaveLength(0);
@@ -81,9 +81,9 @@ test('a 409 in the reject sheet replaces the form with the explanation', async (
     [REJECT_ROUTE]: createErrorReply(409, 'This order expired.'),
   });
 
-  await app.pressButton('Reject');
+  await app.pressFirstButton('Reject');
   await app.events.press(screen.getByRole('radio', { name: 'Too busy' }));
-  await app.pressButton('Reject and refund');
+  await app.pressFirstButton('Reject and refund');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/This order expired/);
   expect(screen.queryByRole('button', { name: 'Reject and refund' })).toBeNull();
@@ -94,9 +94,9 @@ test('an accepted order is cancelled with a typed reason', async () => {
     [CANCEL_ROUTE]: buildPartnerOrder({ state: 'cancelled' }),
   });
 
-  await app.pressButton('Cancel');
+  await app.pressFirstButton('Cancel');
   fireEvent.changeText(screen.getByLabelText('Reason'), ' The gas is out ');
-  await app.pressButton('Cancel and refund');
+  await app.pressFirstButton('Cancel and refund');
 
   await waitFor(() => expect(screen.queryByLabelText('Reason')).toBeNull());
   expect(app.network.getRequests(CANCEL_ROUTE)[0]!.body).toEqual({ reason: 'The gas is out' });
@@ -107,7 +107,7 @@ test('a wrong pickup code is cleared, with an inline error', async () => {
     [COLLECT_ROUTE]: createErrorReply(422, "That code doesn't match this order."),
   });
 
-  await app.pressButton('Enter pickup code');
+  await app.pressFirstButton('Enter pickup code');
   fireEvent.changeText(screen.getByLabelText('Pickup code'), '111111');
 
   expect(await screen.findByRole('alert')).toHaveTextContent("That code doesn't match this order.");
@@ -116,12 +116,12 @@ test('a wrong pickup code is cleared, with an inline error', async () => {
 
 test('a pickup code survives a lost connection and is sent again', async () => {
   const app = await openGroup('ready', [READY_ORDER], { [COLLECT_ROUTE]: failConnection });
-  await app.pressButton('Enter pickup code');
+  await app.pressFirstButton('Enter pickup code');
   fireEvent.changeText(screen.getByLabelText('Pickup code'), '048213');
   await screen.findByRole('alert');
 
   app.network.setReplies({ [COLLECT_ROUTE]: buildPartnerOrder({ state: 'collected' }) });
-  await app.pressButton('Try again');
+  await app.pressFirstButton('Try again');
 
   await waitFor(() => expect(screen.queryByLabelText('Pickup code')).toBeNull());
   expect(app.network.getRequests(COLLECT_ROUTE)[1]!.body).toEqual({ pickupCode: '048213' });

@@ -6,7 +6,7 @@ import type { Report } from '@/services/reports';
 import { createErrorReply, createPage, type Replies } from '../../support/fakeNetwork';
 import { BARCODE, buildProduct } from '../../support/products';
 import { renderApp } from '../../support/render';
-import { buildUser } from '../../support/users';
+import { buildUser, STAFF_USER } from '../../support/users';
 
 const DETAIL_URL = '/staff/reports/report-1';
 const DETAIL_ROUTE = `GET ${DETAIL_URL}`;
@@ -40,13 +40,11 @@ function buildReport(overrides: Partial<Report> = {}): Report {
 
 async function renderAsStaff(url: string, replies: Replies = {}) {
   const app = await renderApp(url, {
-    user: buildUser({ role: 'staff' }),
+    user: STAFF_USER,
     replies: { 'GET /staff/reports': createPage([]), [DETAIL_ROUTE]: buildReport(), ...replies },
     routes: { 'staff/restaurants/[id]/index': () => null, 'staff/products/[barcode]': () => null },
   });
-  const pressButton = async (name: string | RegExp) =>
-    app.events.press(await screen.findByRole('button', { name }));
-  return { ...app, pressButton };
+  return app;
 }
 
 test.each(['/staff/reports', DETAIL_URL])('%s is closed to a customer', async (url) => {
@@ -66,7 +64,7 @@ test('lists the reports of the selected state', async () => {
 test("refreshes the listing on return from the restaurant's editor", async () => {
   const app = await renderAsStaff(DETAIL_URL);
   expect(await screen.findByText('“The certificate is gone.”')).toBeOnTheScreen();
-  await app.pressButton('Edit restaurant');
+  await app.pressControl('Edit restaurant');
   expect(app.getPathname()).toBe('/staff/restaurants/restaurant-1');
 
   const restaurant = { ...RESTAURANT, halalStatus: 'muslim_friendly' } as const;
@@ -78,7 +76,7 @@ test("refreshes the listing on return from the restaurant's editor", async () =>
 test("opens a reported product's editor", async () => {
   const report = buildReport({ restaurant: null, product: buildProduct() });
   const app = await renderAsStaff(DETAIL_URL, { [DETAIL_ROUTE]: report });
-  await app.pressButton('Edit product');
+  await app.pressControl('Edit product');
   expect(app.getPathname()).toBe(`/staff/products/${BARCODE}`);
 });
 
@@ -91,17 +89,17 @@ test('removes a resolved report from the open list', async () => {
       return buildReport({ state: 'resolved', closedAt: CLOSED_AT });
     },
   });
-  await app.pressButton(/Satay Bara/);
-  await app.pressButton('Resolve');
+  await app.pressControl(/Satay Bara/);
+  await app.pressControl('Resolve');
   expect(await screen.findByText('No open reports')).toBeOnTheScreen();
 });
 
 test('dismisses a report only after confirmation', async () => {
   const route = `POST ${DETAIL_URL}/dismiss`;
   const app = await renderAsStaff(DETAIL_URL, { [route]: buildReport({ state: 'dismissed' }) });
-  await app.pressButton('Dismiss');
+  await app.pressControl('Dismiss');
   expect(app.network.getRequests(route)).toHaveLength(0);
-  await app.pressButton('Dismiss report');
+  await app.pressControl('Dismiss report');
   expect(await screen.findByText('Report dismissed')).toBeOnTheScreen();
 });
 
@@ -112,7 +110,7 @@ test("shows a colleague's decision after a conflict", async () => {
     [`POST ${DETAIL_URL}/resolve`]: createErrorReply(409, 'Already dismissed.'),
     [DETAIL_ROUTE]: buildReport({ state: 'dismissed', closedAt: CLOSED_AT }),
   });
-  await app.pressButton('Resolve');
+  await app.pressControl('Resolve');
   expect(await screen.findByText(/^Dismissed .+ at /)).toBeOnTheScreen();
   expect(screen.getByText('Already dismissed.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Resolve' })).toBeNull();
