@@ -54,6 +54,7 @@ class Restaurant(Base):
         Index(None, "country", "sort_name", "id", "certified_until"),
         Index(None, "country", postgresql_where=text("accepts_pre_orders")),
         Index(None, "sort_name", "id"),
+        Index(None, "sort_name", postgresql_where=text("is_partner")),
         Index(None, "cert_expires_at", "id", postgresql_where=text("cert_expires_at IS NOT NULL")),
     )
     # Returns the generated columns from each INSERT and UPDATE, so reading them needs no query.

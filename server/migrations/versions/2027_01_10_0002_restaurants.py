@@ -245,6 +245,7 @@ def create_restaurant_indexes() -> None:
         (["country", "sort_name", "id", "certified_until"], "btree", None),
         (["country"], "btree", "accepts_pre_orders"),
         (["sort_name", "id"], "btree", None),
+        (["sort_name"], "btree", "is_partner"),
         (["cert_expires_at", "id"], "btree", "cert_expires_at IS NOT NULL"),
     ):
         op.create_index(
