@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { createAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { confirmDialog, getButton, getTextField } from '../support/controls';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { createPartnerRestaurant } from '../support/orders';
 import { openPerson } from '../support/staffScreens';
 

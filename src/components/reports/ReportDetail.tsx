@@ -65,10 +65,12 @@ export function ReportDetail({ title, report, query }: ReportDetailProps): React
       title={title}
       onRefresh={query.refetch}
       footer={
-        <>
-          <ErrorBanner error={error} />
-          {state === 'open' && actions}
-        </>
+        (state === 'open' || error) && (
+          <>
+            <ErrorBanner error={error} />
+            {state === 'open' && actions}
+          </>
+        )
       }
     >
       <StaleDataBanner query={query} />
