@@ -48,8 +48,10 @@ async function lookUpBarcode(text: string): Promise<ScanResult> {
       return { type: 'notFound', barcode };
     }
     recordScan(barcode);
-    if (error instanceof NetworkError && !onlineManager.isOnline()) {
-      return { type: hasSavedProduct ? 'found' : 'offline', barcode };
+    if (error instanceof NetworkError) {
+      // With a weak signal, or just after a launch, the device still counts as online.
+      if (hasSavedProduct) return { type: 'found', barcode };
+      if (!onlineManager.isOnline()) return { type: 'offline', barcode };
     }
     return { type: 'error', barcode, message: getErrorMessage(error), hasSavedProduct };
   }

@@ -166,9 +166,16 @@ describe('an online scan', () => {
     expect(await screen.findByText('Doubtful')).toBeOnTheScreen();
   });
 
-  test('offers the saved result, with its date, when the connection fails', async () => {
+  test('shows the saved result, with its date, when the connection fails', async () => {
     seedScan(buildProduct(), Date.parse('2020-03-04T12:00:00Z'));
-    const app = await renderScanner({ replies: { [PRODUCT_ROUTE]: failConnection } });
+    await renderScanner({ replies: { [PRODUCT_ROUTE]: failConnection } });
+    await scanBarcode();
+    expect(await screen.findByText(/Last updated on 4 Mar 2020/)).toBeOnTheScreen();
+  });
+
+  test('offers the saved result, with its date, after a server error', async () => {
+    seedScan(buildProduct(), Date.parse('2020-03-04T12:00:00Z'));
+    const app = await renderScanner({ replies: { [PRODUCT_ROUTE]: createErrorReply(503) } });
     await scanBarcode();
     await app.pressControl('See saved result');
     expect(await screen.findByText(/Last updated on 4 Mar 2020/)).toBeOnTheScreen();
