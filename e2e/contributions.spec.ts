@@ -90,7 +90,7 @@ test("an approval as doubtful shows the reviewer's reasons to a guest who scans"
   await guestPage.getByLabel('Simulated barcode').fill(barcode);
   await guestPage.keyboard.press('Enter');
   await expect(guestPage.getByRole('heading', { name: 'Berry Chews' })).toBeVisible();
-  await expect(guestPage.getByText('Doubtful', { exact: true })).toBeVisible();
+  await expect(guestPage.getByRole('heading', { name: 'Doubtful' })).toBeVisible();
   await expect(guestPage.getByText('The maker has not named the animal.')).toBeVisible();
 });
 

@@ -104,7 +104,7 @@ test("a guest's form survives signing in", async ({ page }) => {
   await payThroughSheet(page);
 
   await expect(page.getByLabel(/^Paid, done/)).toBeVisible();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
   await expect(page.getByText('Maryam', { exact: true })).toBeVisible();
 });
 

@@ -25,7 +25,7 @@ test('a barcode that is not in the database opens Contribute prefilled', async (
   await signIn();
   await openCamera(page);
   await scanBarcode(page, barcode);
-  await expect(page.getByText('Not in database yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Not in database yet' })).toBeVisible();
   await page.getByRole('button', { name: 'Contribute photos' }).click();
   await expect(page.getByRole('textbox', { name: 'Barcode', exact: true })).toHaveValue(barcode);
 });
