@@ -5,7 +5,7 @@ import { OrderList } from '@/components/orders/OrderList';
 
 export default function OrdersRoute(): ReactElement {
   return (
-    <SignInGate title="Orders" message="Sign in to see your orders and pickup codes.">
+    <SignInGate title="My orders" message="Sign in to see your orders and pickup codes.">
       <OrderList />
     </SignInGate>
   );

@@ -27,7 +27,7 @@ export function OrderList(): ReactElement {
   const hasOrders = activeCount > 0 || hasPastOrders;
 
   return (
-    <Screen title="Orders" scrollable={false} padded={false}>
+    <Screen title="My orders" scrollable={false} padded={false}>
       <PaginatedList
         query={queries[group]}
         keyExtractor={(order) => order.id}
