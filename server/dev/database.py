@@ -36,11 +36,17 @@ async def create_database(database_url: str) -> None:
 
 
 async def drop_database(database_url: str) -> None:
-    await _execute_on_server(database_url, "DROP DATABASE IF EXISTS %I WITH (FORCE)")
+    # WITH (FORCE) fails while autovacuum is connected, unless the role is a superuser.
+    await _execute_on_server(
+        database_url,
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+        "WHERE datname = %L AND usename = current_user",
+    )
+    await _execute_on_server(database_url, "DROP DATABASE IF EXISTS %I")
 
 
 async def _execute_on_server(database_url: str, statement_format: str) -> None:
-    """Run `statement_format`, with the quoted database name in place of %I."""
+    """Run `statement_format`, with the quoted database name in place of %I or %L."""
     connection = await asyncpg.connect(
         database_url, database="postgres", timeout=CONNECT_TIMEOUT_SECONDS
     )
