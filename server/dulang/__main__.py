@@ -1,10 +1,19 @@
-"""Operator commands: `python -m dulang --help`."""
+"""Operator commands: `python -m dulang --help`.
+
+Each command imports its implementation when it runs, so that it does not load the others'.
+"""
+
+import atexit
+import gc
 
 import typer
 
 from dulang.accounts import commands as accounts
 from dulang.products import commands as products
 from dulang.restaurants import commands as restaurants
+
+# At the default of 700, collections take about a fifth of the CPU time of an import.
+GC_ALLOCATION_THRESHOLD = 200_000
 
 cli = typer.Typer(
     help="Dulang operator commands. They use the database at DATABASE_URL.",
@@ -17,4 +26,7 @@ cli.add_typer(restaurants.commands)
 cli.add_typer(products.commands)
 
 if __name__ == "__main__":
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    # The collections at exit take about a fifth of a short command, and skip frozen objects.
+    atexit.register(gc.freeze)
     cli(prog_name="python -m dulang")

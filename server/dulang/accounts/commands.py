@@ -5,14 +5,9 @@ import typer
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dulang.accounts.models import Role
-from dulang.accounts.roles import assign_role
-from dulang.accounts.schemas import RoleAssignment, normalize_email
-from dulang.accounts.service import get_or_create_user
 from dulang.core.clock import SystemClock
 from dulang.core.commands import exit_with_error, run_in_transaction
 from dulang.core.errors import FieldValueError
-from dulang.history.models import ChangeSource
-from dulang.history.service import ChangeOrigin
 
 commands = typer.Typer()
 
@@ -26,6 +21,12 @@ def grant_role(
     ] = None,
 ) -> None:
     """Give ROLE to the account of EMAIL, creating the account if it does not exist."""
+    from dulang.accounts.roles import assign_role
+    from dulang.accounts.schemas import RoleAssignment, normalize_email
+    from dulang.accounts.service import get_or_create_user
+    from dulang.history.models import ChangeSource
+    from dulang.history.service import ChangeOrigin
+
     try:
         normalized_email = normalize_email(email)
     except FieldValueError as error:

@@ -13,8 +13,8 @@ from dulang.core.errors import ConflictError, check_version
 from dulang.core.media import MediaStorage, Visibility
 from dulang.history.models import ChangeSource, RecordType
 from dulang.history.service import ChangeOrigin, RecordChange, record_changes
-from dulang.restaurants.editing_schemas import RestaurantCreation, RestaurantUpdate
-from dulang.restaurants.fields import AUDITED_FIELD_NAMES, get_audited_values
+from dulang.restaurants.editing_schemas import RestaurantUpdate
+from dulang.restaurants.fields import AUDITED_FIELD_NAMES, RestaurantCreation, get_audited_values
 from dulang.restaurants.hours import WeeklyHours
 from dulang.restaurants.models import Restaurant
 from dulang.restaurants.service import get_restaurant

@@ -3,29 +3,13 @@
 import uuid
 from typing import Literal
 
-from pydantic import ConfigDict, Field, ValidationInfo, field_validator
+from pydantic import ConfigDict, Field
 
 from dulang.core.countries import Country
-from dulang.core.errors import FieldValueError
 from dulang.core.pagination import PageParameters
 from dulang.core.schemas import RequestModel, ResponseModel, Version
-from dulang.restaurants.fields import OpeningHours, RestaurantFields
+from dulang.restaurants.fields import OpeningHours, RestaurantCreation
 from dulang.restaurants.schemas import RestaurantResponse
-
-
-class RestaurantCreation(RestaurantFields):
-    is_partner: bool
-
-    @field_validator("is_partner")
-    @classmethod
-    def check_partner_country(cls, is_partner: bool, info: ValidationInfo) -> bool:
-        country = info.data.get("country", Country.SG)
-        if is_partner and country is not Country.SG:
-            raise FieldValueError(
-                message="Only a restaurant in Singapore can be a pre-order partner",
-                detail=f"a partner requires country=SG, got country={country}",
-            )
-        return is_partner
 
 
 class RestaurantUpdate(RestaurantCreation):

@@ -197,6 +197,21 @@ class RestaurantFields(RequestModel):
         return cert_expiry
 
 
+class RestaurantCreation(RestaurantFields):
+    is_partner: bool
+
+    @field_validator("is_partner")
+    @classmethod
+    def check_partner_country(cls, is_partner: bool, info: ValidationInfo) -> bool:
+        country = info.data.get("country", Country.SG)
+        if is_partner and country is not Country.SG:
+            raise FieldValueError(
+                message="Only a restaurant in Singapore can be a pre-order partner",
+                detail=f"a partner requires country=SG, got country={country}",
+            )
+        return is_partner
+
+
 def get_audited_values(values: Mapping[str, Any]) -> dict[str, object]:
     """Return the values that the change history records."""
     return {name: values.get(name) for name in AUDITED_FIELD_NAMES}

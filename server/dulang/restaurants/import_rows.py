@@ -11,10 +11,10 @@ from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
 
 from dulang.core.countries import Country
-from dulang.restaurants.editing_schemas import RestaurantCreation
 from dulang.restaurants.fields import (
     CERTIFICATE_FIELD_NAMES,
     MIN_YEAR,
+    RestaurantCreation,
     RestaurantFields,
     build_text_validator,
     check_opening_intervals,

@@ -12,12 +12,12 @@ from dulang.core.photos import read_uploaded_photo
 from dulang.restaurants import editing, service, staff_queries
 from dulang.restaurants.editing_schemas import (
     DuplicateParameters,
-    RestaurantCreation,
     RestaurantUpdate,
     StaffRestaurantParameters,
     StaffRestaurantResponse,
     TimezoneResponse,
 )
+from dulang.restaurants.fields import RestaurantCreation
 from dulang.restaurants.geography import get_timezone_regions
 from dulang.restaurants.hours import get_utc_offset_minutes
 

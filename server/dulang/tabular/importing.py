@@ -1,6 +1,5 @@
 """The part of an import that is the same for every kind of record."""
 
-import gc
 from collections.abc import Awaitable, Callable, Iterable, Iterator
 from itertools import islice
 from pathlib import Path
@@ -19,8 +18,6 @@ from dulang.tabular.sheets import TableError
 
 BATCH_ROW_COUNT = 2000
 IMPORT_LOCK_ID = 1
-# At the default of 700, collections take about a fifth of the CPU time of an import.
-GC_ALLOCATION_THRESHOLD = 200_000
 
 FileArgument = Annotated[Path, typer.Argument(metavar="FILE", help="A CSV UTF-8 or .xlsx file.")]
 DryRunOption = Annotated[bool, typer.Option("--dry-run", help="Print the report; store nothing.")]
@@ -69,7 +66,6 @@ def run_import_command(
             await session.rollback()
         return report
 
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     try:
         report = run_in_transaction(import_in_transaction)
     except TableError as error:

@@ -12,8 +12,6 @@ from functools import partial
 from pathlib import Path
 from typing import Any
 
-import openpyxl
-
 from dulang.tabular.formulas import unescape_formulas
 
 MAX_FILE_BYTES = 50_000_000
@@ -116,6 +114,9 @@ def _count_csv_records(content: bytes, delimiter: str) -> int:
 
 
 def _load_workbook(content: bytes) -> Any:
+    # Imported here because it adds about a sixth to start-up, and a CSV file does not need it.
+    import openpyxl
+
     with _translate_workbook_errors():
         with zipfile.ZipFile(io.BytesIO(content)) as archive:
             uncompressed_bytes = sum(member.file_size for member in archive.infolist())
