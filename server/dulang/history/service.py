@@ -3,11 +3,11 @@ from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import datetime
 
-from pydantic_core import to_jsonable_python
-from sqlalchemy import delete, insert, select
+from sqlalchemy import Insert, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from dulang.core.bulk import build_bulk_insert
 from dulang.core.pagination import RowPage, fetch_page
 from dulang.history.models import ChangeSource, HistoryEntry, RecordType
 from dulang.history.schemas import HistoryParameters
@@ -37,20 +37,30 @@ async def record_changes(
     now: datetime,
 ) -> None:
     """Add a history entry for each record that has a field whose value differs."""
+    statement = build_history_insert(
+        record_type=record_type, changes=changes, origin=origin, now=now
+    )
+    if statement is not None:
+        await session.execute(statement)
+
+
+def build_history_insert(
+    *, record_type: RecordType, changes: Iterable[RecordChange], origin: ChangeOrigin, now: datetime
+) -> Insert | None:
+    """Return the statement of `record_changes`, or None when no value differs."""
     entries = [
         {
             "record_type": record_type,
             "record_id": change.record_id,
             "source": origin.source,
             "author_id": origin.author_id,
-            "changes": to_jsonable_python(field_changes),
+            "changes": field_changes,
             "created_at": now,
         }
         for change in changes
         if (field_changes := _list_field_changes(change))
     ]
-    if entries:
-        await session.execute(insert(HistoryEntry), entries)
+    return build_bulk_insert(HistoryEntry, list(entries[0]), entries) if entries else None
 
 
 def _list_field_changes(change: RecordChange) -> list[dict[str, object]]:

@@ -3,10 +3,11 @@
 from collections.abc import Mapping, Sequence
 from datetime import datetime
 
-from sqlalchemy import Text, any_, cast, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import Text, any_, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dulang.core.bulk import build_bulk_insert
 from dulang.products.models import Product
 from dulang.products.schemas import ProductImportFields
 from dulang.products.search import compute_search_columns
@@ -26,18 +27,11 @@ async def insert_new_products(
 ) -> None:
     """Insert unreviewed products. One that staff created in the meantime takes precedence."""
     rows = [
-        {"barcode": barcode}
+        {"barcode": barcode, "updated_at": now}
         | fields.model_dump()
         | compute_search_columns(name=fields.name, brand=fields.brand)
         for barcode, fields in fields_by_barcode.items()
     ]
-    if not rows:
-        return
-    names = list(rows[0])
-    arrays = [literal([row[name] for row in rows], ARRAY(Text)) for name in names]
-    source = func.unnest(*arrays).table_valued(*names).render_derived()
-    columns = [cast(source.c[name], Product.__table__.c[name].type) for name in names]
-    statement = insert(Product).from_select(
-        [*names, "updated_at"], select(*columns, literal(now, Product.updated_at.type))
-    )
-    await session.execute(statement.on_conflict_do_nothing())
+    if rows:
+        statement = build_bulk_insert(Product, list(rows[0]), rows)
+        await session.execute(statement.on_conflict_do_nothing())

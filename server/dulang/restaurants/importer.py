@@ -3,21 +3,25 @@
 import asyncio
 import uuid
 from collections import defaultdict
-from collections.abc import Iterable, Iterator, Mapping
-from dataclasses import dataclass
+from collections.abc import Callable, Iterable, Iterator, Mapping
+from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import ColumnElement, any_, literal, select
+from sqlalchemy import ColumnElement, Insert, any_, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dulang.history.models import ChangeSource, RecordType
-from dulang.history.service import ChangeOrigin, RecordChange, record_changes
+from dulang.history.service import ChangeOrigin, RecordChange, build_history_insert
 from dulang.restaurants.fields import get_audited_values
 from dulang.restaurants.import_rows import COLUMN_NAMES, InvalidRowError, merge_row, parse_cells
 from dulang.restaurants.models import Restaurant
-from dulang.restaurants.storage import build_complete_row, upsert_complete_rows
+from dulang.restaurants.storage import (
+    build_complete_row,
+    build_restaurant_insert,
+    build_restaurant_upsert,
+)
 from dulang.tabular.reader import TableRow
 from dulang.tabular.report import ImportReport
 
@@ -49,6 +53,13 @@ class RowChange:
     complete_row: Values
 
 
+@dataclass(frozen=True)
+class BatchPlan:
+    changes: list[RowChange] = field(default_factory=list)
+    # These store the new restaurants. An update's statement depends on the row once it is locked.
+    creation_statements: list[Insert] = field(default_factory=list)
+
+
 async def import_restaurant_rows(
     session: AsyncSession,
     batches: Iterable[list[TableRow]],
@@ -74,23 +85,32 @@ class RestaurantImporter:
     async def import_batches(self, batches: Iterable[list[TableRow]]) -> None:
         parsed_batches = map(self._parse_rows, batches)
         parsed_rows = next(parsed_batches, None)
-        changes: list[RowChange] = []
+        plan = BatchPlan()
         while parsed_rows is not None:
             candidates = await self._fetch_candidates(list(parsed_rows.values()))
-            for change in changes:
-                _add_candidate(candidates, change.complete_row)
             # This batch is validated, and the next one read, while PostgreSQL stores the last.
             preparation = asyncio.create_task(
-                asyncio.to_thread(self._prepare_batch, parsed_rows, candidates, parsed_batches)
+                asyncio.to_thread(
+                    self._prepare_batch, parsed_rows, candidates, plan, parsed_batches
+                )
             )
-            await self._store_changes(changes)
-            changes, parsed_rows = await preparation
-        await self._store_changes(changes)
+            await self._store_batch(plan)
+            plan, parsed_rows = await preparation
+        await self._store_batch(plan)
 
     def _prepare_batch(
-        self, parsed_rows: ParsedRows, candidates: Candidates, parsed_batches: Iterator[ParsedRows]
-    ) -> tuple[list[RowChange], ParsedRows | None]:
-        return self._plan_changes(parsed_rows, candidates), next(parsed_batches, None)
+        self,
+        parsed_rows: ParsedRows,
+        candidates: Candidates,
+        previous_plan: BatchPlan,
+        parsed_batches: Iterator[ParsedRows],
+    ) -> tuple[BatchPlan, ParsedRows | None]:
+        for change in previous_plan.changes:
+            _add_candidate(candidates, change.complete_row)
+        changes = self._plan_changes(parsed_rows, candidates)
+        creations = [change for change in changes if not change.stored_values]
+        statements = self._build_statements(creations, build_restaurant_insert)
+        return BatchPlan(changes, statements), next(parsed_batches, None)
 
     def _parse_rows(self, rows: list[TableRow]) -> ParsedRows:
         parsed_rows: ParsedRows = {}
@@ -165,7 +185,8 @@ class RestaurantImporter:
         new_values, warnings = merge_row(cell_values, stored_values, self._now)
         restaurant_id = stored_values.get("id") or uuid.uuid4()
         self._line_numbers[restaurant_id] = line_number
-        _add_candidate(candidates, {**new_values, "id": restaurant_id})
+        row = {**stored_values, **new_values, "id": restaurant_id}
+        _add_candidate(candidates, row)
 
         is_unchanged = new_values.items() <= stored_values.items()
         if not is_unchanged and self._is_protected(stored_values):
@@ -176,49 +197,62 @@ class RestaurantImporter:
         if is_unchanged:
             self._report.unchanged_count += 1
             return None
-        version = stored_values.get("version", 0) + 1
-        row = {**stored_values, **new_values, "id": restaurant_id, "version": version}
-        complete_row = build_complete_row(row | {"updated_at": self._now})
-        return RowChange(line_number, stored_values, complete_row)
+        row |= {"version": stored_values.get("version", 0) + 1, "updated_at": self._now}
+        return RowChange(line_number, stored_values, build_complete_row(row))
 
     def _is_protected(self, stored_values: Values) -> bool:
         return bool(stored_values.get("is_edited_in_app")) and not self._should_overwrite
 
-    async def _lock_updated_rows(self, changes: list[RowChange]) -> dict[uuid.UUID, Values]:
-        """Lock only the rows that change, so that a long import does not block others' orders."""
-        updated_ids = [change.stored_values["id"] for change in changes if change.stored_values]
-        if not updated_ids:
-            return {}
-        condition = _build_any_condition("id", updated_ids)
+    async def _store_batch(self, plan: BatchPlan) -> None:
+        updates = [change for change in plan.changes if change.stored_values]
+        locked_updates = await self._lock_updated_rows(updates)
+        update_statements = self._build_statements(locked_updates, build_restaurant_upsert)
+        for statement in plan.creation_statements + update_statements:
+            await self._session.execute(statement)
+        self._report.created_count += len(plan.changes) - len(updates)
+        self._report.updated_count += len(locked_updates)
+
+    async def _lock_updated_rows(self, updates: list[RowChange]) -> list[RowChange]:
+        """Return the `updates` whose restaurants nobody has changed, and reject the others.
+
+        Only these rows are locked, so that a long import does not block others' orders.
+        """
+        if not updates:
+            return []
+        condition = _build_any_condition("id", [update.stored_values["id"] for update in updates])
         locked_rows = await self._fetch_stored_values(condition, for_update=True)
-        return {values["id"]: values for values in locked_rows}
-
-    async def _store_changes(self, changes: list[RowChange]) -> None:
-        current_rows = await self._lock_updated_rows(changes)
-        rows, history_changes = [], []
-        for change in changes:
-            row = change.complete_row
-            current_values = current_rows.get(row["id"], {})
-            if current_values != change.stored_values:
-                reason = "the restaurant changed during the import; import the file again"
-                self._report.reject_row(change.line_number, None, reason)
-                continue
-            rows.append(row)
-            old_values, new_values = get_audited_values(current_values), get_audited_values(row)
-            history_changes.append(RecordChange(str(row["id"]), old_values, new_values))
-            if current_values:
-                self._report.updated_count += 1
+        current_rows = {values["id"]: values for values in locked_rows}
+        locked_updates = []
+        for update in updates:
+            if current_rows.get(update.stored_values["id"]) == update.stored_values:
+                locked_updates.append(update)
             else:
-                self._report.created_count += 1
+                reason = "the restaurant changed during the import; import the file again"
+                self._report.reject_row(update.line_number, None, reason)
+        return locked_updates
 
-        await upsert_complete_rows(self._session, rows=rows)
-        await record_changes(
-            self._session,
+    def _build_statements(
+        self, changes: list[RowChange], build_statement: Callable[[list[Values]], Insert]
+    ) -> list[Insert]:
+        """Return the statements that store `changes` and their history."""
+        if not changes:
+            return []
+        statement = build_statement([change.complete_row for change in changes])
+        history_statement = build_history_insert(
             record_type=RecordType.RESTAURANT,
-            changes=history_changes,
+            changes=map(_build_record_change, changes),
             origin=ChangeOrigin(ChangeSource.IMPORT),
             now=self._now,
         )
+        return [statement] if history_statement is None else [statement, history_statement]
+
+
+def _build_record_change(change: RowChange) -> RecordChange:
+    return RecordChange(
+        record_id=str(change.complete_row["id"]),
+        old_values=get_audited_values(change.stored_values),
+        new_values=get_audited_values(change.complete_row),
+    )
 
 
 def _build_any_condition(column_name: str, values: list[Any]) -> ColumnElement[bool]:

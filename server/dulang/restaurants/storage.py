@@ -5,14 +5,13 @@ Triggers carry each change on to the tables of dulang.restaurants.search.models.
 
 import uuid
 from collections.abc import Iterable, Mapping, Sequence
-from functools import cache
 from typing import Any
 
-from pydantic_core import to_json
-from sqlalchemy import Insert, Text, bindparam, cast, func, literal, literal_column, select
-from sqlalchemy.dialects.postgresql import JSON, insert
+from sqlalchemy import Text, cast, literal
+from sqlalchemy.dialects.postgresql import Insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dulang.core.bulk import build_bulk_insert
 from dulang.restaurants.certificates import get_expiry_instant
 from dulang.restaurants.hours import iterate_open_minutes
 from dulang.restaurants.models import Restaurant
@@ -44,6 +43,7 @@ SOURCE_COLUMN_NAMES = (
     "timezone",
     "cert_expiry",
 )
+WRITABLE_COLUMN_NAMES = [column.name for column in Restaurant.__table__.c if not column.computed]
 # These derived values are in PostgreSQL's text format.
 LITERAL_COLUMN_NAMES = ("name_terms", "search_terms", "open_minutes")
 
@@ -56,7 +56,7 @@ async def upsert_restaurants(session: AsyncSession, *, rows: Sequence[Mapping[st
     """
     for start in range(0, len(rows), BATCH_SIZE):
         batch = [build_complete_row(row) for row in rows[start : start + BATCH_SIZE]]
-        await upsert_complete_rows(session, rows=batch)
+        await session.execute(build_restaurant_upsert(batch))
 
 
 def build_complete_row(row: Mapping[str, Any]) -> dict[str, Any]:
@@ -65,9 +65,18 @@ def build_complete_row(row: Mapping[str, Any]) -> dict[str, Any]:
     return {**DEFAULT_VALUES, **row, **_compute_derived_values(row), "id": restaurant_id}
 
 
-async def upsert_complete_rows(session: AsyncSession, *, rows: Sequence[Mapping[str, Any]]) -> None:
-    """Store results of `build_complete_row` with one statement."""
-    await session.execute(_build_upsert_statement(), {"rows": to_json(rows).decode()})
+def build_restaurant_insert(rows: Sequence[Mapping[str, Any]]) -> Insert:
+    """Return the statement that stores results of `build_complete_row` as new restaurants."""
+    # Ids are random. Rows that arrive sorted by position make the GiST index split unevenly.
+    sorted_rows = sorted(rows, key=lambda row: row["id"].int)
+    return build_bulk_insert(Restaurant, WRITABLE_COLUMN_NAMES, sorted_rows)
+
+
+def build_restaurant_upsert(rows: Sequence[Mapping[str, Any]]) -> Insert:
+    """Like `build_restaurant_insert`, but a row replaces the restaurant that has its `id`."""
+    statement = build_restaurant_insert(rows)
+    new_values = {name: statement.excluded[name] for name in WRITABLE_COLUMN_NAMES if name != "id"}
+    return statement.on_conflict_do_update(index_elements=["id"], set_=new_values)
 
 
 async def save_restaurant(session: AsyncSession, *, restaurant: Restaurant) -> None:
@@ -104,18 +113,3 @@ def _compute_derived_values(row: Mapping[str, Any]) -> dict[str, Any]:
 def _format_tsvector(terms: Iterable[str]) -> str:
     # Terms contain no quote, colon, backslash or space, so they need no escaping.
     return " ".join(terms)
-
-
-@cache
-def _build_upsert_statement() -> Insert:
-    table = Restaurant.metadata.tables[Restaurant.__tablename__]
-    names = [column.name for column in table.columns if column.computed is None]
-    rows = func.json_populate_recordset(
-        literal_column(f"NULL::{table.name}"), cast(bindparam("rows", type_=Text), JSON)
-    ).table_valued(*names)
-    # Ids are random. Rows that arrive sorted by position make the GiST index split unevenly.
-    statement = insert(table).from_select(names, select(rows).order_by(rows.c.id))
-    return statement.on_conflict_do_update(
-        index_elements=[table.c.id],
-        set_={name: statement.excluded[name] for name in names if name != "id"},
-    )

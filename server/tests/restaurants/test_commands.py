@@ -1,6 +1,9 @@
 import asyncio
 import csv
 import io
+import os
+import subprocess
+import sys
 
 import pytest
 from sqlalchemy import delete
@@ -93,3 +96,19 @@ async def test_no_exported_text_starts_a_formula(export_path):
 async def test_export_leaves_out_archived_restaurants(session, run_command):
     await create_restaurant(session, is_archived=True)
     assert len((await run_command("export-restaurants")).stdout.splitlines()) == 1
+
+
+def test_csv_import_loads_no_web_or_workbook_library(context, tmp_path):
+    path = write_rows(tmp_path / "rows.csv", [build_row()])
+
+    process = subprocess.run(
+        [sys.executable, "-X", "importtime", "-m", "dulang", "import-restaurants", path],
+        env=os.environ | {"DATABASE_URL": context.settings.database_url},
+        capture_output=True,
+        text=True,
+        check=True,
+    )
+
+    module_names = set(process.stderr.split())
+    assert "sqlalchemy" in module_names
+    assert module_names.isdisjoint({"fastapi", "jinja2", "openpyxl"})

@@ -1,10 +1,12 @@
+import asyncio
 from datetime import date
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, text, update
 
+from dulang.core.database import open_transaction
 from dulang.history.models import HistoryEntry
-from dulang.restaurants.models import HalalType
+from dulang.restaurants.models import HalalType, Restaurant
 from dulang.tabular import importing
 from tests.restaurants.builders import create_restaurant
 from tests.restaurants.import_builders import build_row, import_path, list_restaurants, write_rows
@@ -16,6 +18,9 @@ CERTIFICATE = {
     "cert_expiry": "2026-12-31",
 }
 PERTH = {"country": "Australia", "lat": "-31.95", "lng": "115.86"}
+IS_BLOCKING_QUERY = text(
+    "SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
+)
 
 
 @pytest.fixture
@@ -205,3 +210,19 @@ async def test_certificate_change_is_recorded_in_the_history(session, import_row
     assert entry.changes == [
         {"field": "cert_expiry", "old_value": "2026-12-31", "new_value": "2028-12-31"}
     ]
+
+
+async def test_edit_during_the_import_is_kept(context, session, import_rows):
+    restaurant = await create_restaurant(session, source_id="list:1")
+
+    async with open_transaction(context.engine) as edit_session, asyncio.timeout(30):
+        await edit_session.execute(update(Restaurant).values(phone="61234567"))
+        task = asyncio.create_task(import_rows(build_row(), build_row(source_id="list:2")))
+        while not await edit_session.scalar(IS_BLOCKING_QUERY):  # noqa: ASYNC110
+            await asyncio.sleep(0.01)
+    report = await task
+
+    assert (report.created_count, report.updated_count) == (1, 0)
+    assert list_issues(report) == [("rejected", 2, None)]
+    await session.refresh(restaurant)
+    assert (restaurant.name, restaurant.phone) == ("Nasi Lemak Daun Pandan", "61234567")
