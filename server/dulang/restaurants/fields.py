@@ -66,7 +66,10 @@ def build_text_validator(label: str, max_length: int) -> AfterValidator:
 def check_opening_intervals(hours: WeeklyHours) -> WeeklyHours:
     """Reject a day whose intervals overlap, which is the mark of a mistyped time."""
     for weekday in WEEKDAYS:
-        for (opening, closing), (next_opening, _) in pairwise(sorted(hours.get(weekday, []))):
+        intervals = hours.get(weekday, [])
+        if len(intervals) < 2:
+            continue
+        for (opening, closing), (next_opening, _) in pairwise(sorted(intervals)):
             if closing <= opening or next_opening < closing:
                 raise FieldValueError(
                     message="Opening times on the same day can't overlap",

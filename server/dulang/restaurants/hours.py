@@ -6,7 +6,7 @@ the next day, so ["00:00", "00:00"] is the whole day. A day without intervals is
 
 from collections.abc import Iterator
 from datetime import datetime
-from functools import cache
+from functools import cache, lru_cache
 from typing import Annotated, Literal, get_args
 from zoneinfo import ZoneInfo
 
@@ -19,6 +19,8 @@ MAX_DAILY_INTERVAL_COUNT = 6
 
 Weekday = Literal["mon", "tue", "wed", "thu", "fri", "sat", "sun"]
 WEEKDAYS: tuple[Weekday, ...] = get_args(Weekday)
+
+MinuteRange = tuple[int, int]
 
 ClockTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 OpeningInterval = Annotated[list[ClockTime], Field(min_length=2, max_length=2)]
@@ -53,19 +55,13 @@ def is_open_at(hours: WeeklyHours | None, timezone: str, instant: datetime) -> b
     return any(start <= minute < end for start, end in iterate_open_minutes(hours))
 
 
-def iterate_open_minutes(hours: WeeklyHours | None) -> Iterator[tuple[int, int]]:
+def iterate_open_minutes(hours: WeeklyHours | None) -> Iterator[MinuteRange]:
     """Yield the half-open ranges of `hours`, in minutes since Monday 00:00."""
     if hours is None:
         return
     for day_index, weekday in enumerate(WEEKDAYS):
         for opening_time, closing_time in hours.get(weekday, ()):
-            start = day_index * MINUTES_PER_DAY + _parse_minutes(opening_time)
-            end = day_index * MINUTES_PER_DAY + _parse_minutes(closing_time)
-            if end <= start:
-                end += MINUTES_PER_DAY
-            yield start, min(end, MINUTES_PER_WEEK)
-            if end > MINUTES_PER_WEEK:
-                yield 0, end - MINUTES_PER_WEEK
+            yield from _convert_interval(day_index, opening_time, closing_time)
 
 
 def get_utc_offset_minutes(timezone: str, instant: datetime) -> int:
@@ -74,6 +70,19 @@ def get_utc_offset_minutes(timezone: str, instant: datetime) -> int:
     return int(offset.total_seconds()) // 60
 
 
-@cache
+@lru_cache(maxsize=4096)
+def _convert_interval(
+    day_index: int, opening_time: str, closing_time: str
+) -> tuple[MinuteRange, ...]:
+    """Return one range, or two when the interval runs from Sunday into Monday."""
+    start = day_index * MINUTES_PER_DAY + _parse_minutes(opening_time)
+    end = day_index * MINUTES_PER_DAY + _parse_minutes(closing_time)
+    if end <= start:
+        end += MINUTES_PER_DAY
+    if end > MINUTES_PER_WEEK:
+        return (start, MINUTES_PER_WEEK), (0, end - MINUTES_PER_WEEK)
+    return ((start, end),)
+
+
 def _parse_minutes(clock_time: str) -> int:
     return int(clock_time[:2]) * 60 + int(clock_time[3:])

@@ -169,13 +169,14 @@ def get_stated_timezone(stored_values: Mapping[str, Any]) -> str | None:
     return None if is_placeholder else timezone
 
 
+@lru_cache(maxsize=4096)
 def _parse_hours(text: str) -> WeeklyHours:
     return check_opening_intervals(parse_osm_hours(text))
 
 
 def _validate_values(values: Mapping[str, Any]) -> dict[str, Any]:
     try:
-        return ImportedRestaurant.model_validate(values).model_dump(exclude={"is_partner"})
+        restaurant = ImportedRestaurant.model_validate(values, by_alias=False, by_name=True)
     except ValidationError as error:
         raise InvalidRowError(
             {
@@ -183,6 +184,10 @@ def _validate_values(values: Mapping[str, Any]) -> dict[str, Any]:
                 for item in error.errors()
             }
         ) from error
+    # Unlike model_dump, this does not copy the hours.
+    valid_values = vars(restaurant)
+    del valid_values["is_partner"]
+    return valid_values
 
 
 def _list_certificate_warnings(

@@ -5,7 +5,6 @@ Text with more than one plausible meaning is an error, never a guess.
 
 import re
 from dataclasses import dataclass
-from functools import lru_cache
 from itertools import groupby
 from typing import cast
 
@@ -58,7 +57,6 @@ class Rule:
     is_additional: bool
 
 
-@lru_cache(maxsize=4096)
 def parse_osm_hours(text: str) -> WeeklyHours:
     """Raise a ValueError that gives the cause when `text` has no single meaning."""
     if len(text) > MAX_HOURS_LENGTH:

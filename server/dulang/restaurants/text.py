@@ -1,7 +1,9 @@
 """Normalises text and splits it into search terms, alike for restaurants and for queries."""
 
+import re
 import unicodedata
 from collections.abc import Iterable
+from functools import lru_cache
 
 import regex
 
@@ -14,7 +16,9 @@ CUISINE_MARKER = "#"
 CJK_CHARACTERS = r"\p{Han}\p{Hiragana}\p{Katakana}\p{Hangul}ー"
 CJK_PATTERN = regex.compile(f"[{CJK_CHARACTERS}]")
 WORD_PATTERN = regex.compile(rf"(?V1)[{CJK_CHARACTERS}]+|[[\p{{L}}\p{{N}}]--[{CJK_CHARACTERS}]]+")
-APOSTROPHE_PATTERN = regex.compile("['`´‘’ʻʼʾʿ＇]")
+# Equal to WORD_PATTERN on case-folded ASCII, and several times as fast.
+ASCII_WORD_PATTERN = re.compile("[a-z0-9]+")
+APOSTROPHE_PATTERN = re.compile("['`´‘’ʻʼʾʿ＇]")
 # The kana voicing marks U+3099 and U+309A distinguish words, so they are kept.
 ACCENT_PATTERN = regex.compile(r"(?V1)[\p{M}--[\u3099\u309a]]")
 KATAKANA_TO_HIRAGANA = {code: code - 0x60 for code in range(ord("ァ"), ord("ヶ") + 1)}
@@ -24,10 +28,12 @@ LETTER_REPLACEMENTS = {ord("đ"): ord("d"), ord("ð"): ord("d")} | KATAKANA_TO_H
 def split_words(text: str) -> list[str]:
     """Return the words of `text` without case, accents, apostrophes or width variants."""
     decomposed = unicodedata.normalize("NFKD", APOSTROPHE_PATTERN.sub("", text)).casefold()
-    if not decomposed.isascii():
+    if decomposed.isascii():
+        words = ASCII_WORD_PATTERN.findall(decomposed)
+    else:
         unaccented = ACCENT_PATTERN.sub("", decomposed).translate(LETTER_REPLACEMENTS)
-        decomposed = unicodedata.normalize("NFC", unaccented)
-    return [word[:MAX_WORD_LENGTH] for word in WORD_PATTERN.findall(decomposed)]
+        words = WORD_PATTERN.findall(unicodedata.normalize("NFC", unaccented))
+    return [word[:MAX_WORD_LENGTH] for word in words]
 
 
 def normalize_text(text: str) -> str:
@@ -42,7 +48,10 @@ def get_index_terms(words: Iterable[str]) -> set[str]:
     """Return the terms to index. CJK words have no spaces, so they yield unigrams and bigrams."""
     terms: set[str] = set()
     for word in words:
-        terms.update([*word, *_get_bigrams(word)] if is_cjk_word(word) else [word])
+        if is_cjk_word(word):
+            terms.update(word, _get_bigrams(word))
+        else:
+            terms.add(word)
     return terms
 
 
@@ -64,6 +73,7 @@ def get_exact_name_term(words: Iterable[str]) -> str:
     return EXACT_NAME_MARKER + "".join(words)[:MAX_PHRASE_LENGTH]
 
 
+@lru_cache(maxsize=4096)
 def get_cuisine_term(cuisine: str) -> str:
     return CUISINE_MARKER + "".join(split_words(cuisine))[:MAX_PHRASE_LENGTH]
 
