@@ -105,6 +105,12 @@ class RestaurantFields(RequestModel):
     whole_menu_halal: bool | None
     data_source: Annotated[str | None, build_text_validator("source", 200)]
 
+    @field_validator("cuisines")
+    @classmethod
+    def check_text(cls, value: object) -> object:
+        """Override the check of every field: `build_text_validator` already rejects U+0000."""
+        return super().check_text(value)
+
     @field_validator("name")
     @classmethod
     def require_name(cls, name: str | None) -> str:

@@ -150,12 +150,13 @@ class RestaurantImporter:
     async def _fetch_stored_values(
         self, condition: ColumnElement[bool], *, for_update: bool = False
     ) -> list[Values]:
-        columns = [Restaurant.__table__.c[name] for name in STORED_COLUMN_NAMES]
-        statement = select(*columns).where(condition).order_by(Restaurant.id)
+        # With an ORM attribute in the statement, a reference cycle would keep every row alive.
+        columns = Restaurant.__table__.c
+        statement = select(*columns[STORED_COLUMN_NAMES]).where(condition).order_by(columns.id)
         if for_update:
             statement = statement.with_for_update(key_share=True)
         rows = await self._session.execute(statement)
-        return [dict(zip(STORED_COLUMN_NAMES, row, strict=True)) for row in rows]
+        return [dict(zip(STORED_COLUMN_NAMES, row, strict=True)) for row in rows.all()]
 
     def _match_restaurant(self, cell_values: Values, candidates: Candidates) -> Values:
         """Return the stored values that the row refers to, or {} for a new restaurant."""
