@@ -4,7 +4,7 @@ import { persist } from 'zustand/middleware';
 
 import type { OrderRequest } from '@/services/orders';
 import { createPersistOptions } from '@/stores/persistence';
-import { isSameRequest, type Cart } from '@/utils/cart';
+import { isSameRequest, subtractItems, type Cart } from '@/utils/cart';
 
 /** A cart as it was sent to the server. It is saved, so that a retry cannot order twice. */
 interface Submission {
@@ -23,7 +23,7 @@ interface CartState {
   startSubmission: (request: OrderRequest) => string;
   setSubmittedOrderId: (orderId: string) => void;
   discardSubmission: () => void;
-  /** Ends a submission that was paid. A cart of another restaurant is kept. */
+  /** Ends a submission that was paid. Only what it ordered leaves the cart. */
   completeSubmission: () => void;
   reset: () => void;
 }
@@ -46,11 +46,13 @@ export const useCartStore = create<CartState>()(
       setSubmittedOrderId: (orderId) =>
         set(({ submission }) => ({ submission: submission && { ...submission, orderId } })),
       discardSubmission: () => set({ submission: null }),
-      completeSubmission: () =>
-        set(({ cart, submission }) => ({
-          cart: cart?.restaurantId === submission?.request.restaurantId ? null : cart,
-          submission: null,
-        })),
+      completeSubmission: () => {
+        const { cart, submission } = get();
+        if (!submission) return;
+        const lines = subtractItems(cart?.lines ?? [], submission.request.items);
+        // One write, so that a restart cannot subtract the same order twice.
+        set({ cart: cart && lines.length > 0 ? { ...cart, lines } : null, submission: null });
+      },
       reset: () => set({ cart: null, submission: null }),
     }),
     createPersistOptions({

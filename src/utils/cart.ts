@@ -64,6 +64,19 @@ export function putLine(lines: readonly CartLine[], line: CartLine): CartLine[] 
   return nextLines.filter((nextLine) => nextLine.qty > 0);
 }
 
+/** What remains of `lines` after the quantities in `orderedItems` are taken out. */
+export function subtractItems(
+  lines: readonly CartLine[],
+  orderedItems: OrderRequest['items']
+): CartLine[] {
+  return lines
+    .map((line) => {
+      const orderedItem = orderedItems.find(({ menuItemId }) => menuItemId === line.menuItemId);
+      return { ...line, qty: line.qty - (orderedItem?.qty ?? 0) };
+    })
+    .filter((line) => line.qty > 0);
+}
+
 /** Compares a cart's or a past order's lines with the current menu. */
 export function reviseLines(lines: readonly CartLine[], menu: Menu): CartRevision {
   const items = menu.categories.flatMap((category) => category.items);

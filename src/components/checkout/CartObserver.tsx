@@ -19,7 +19,7 @@ function handleSessionChange(state: SessionState, previousState: SessionState): 
   }
 }
 
-/** Empties the cart when its order is paid, whichever screen is open, and when its user leaves. */
+/** Takes a paid order out of the cart, whichever screen is open, and empties it on sign-out. */
 export function CartObserver(): null {
   const queryClient = useQueryClient();
   const isSignedIn = useIsSignedIn();

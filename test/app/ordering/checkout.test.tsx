@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Order } from '@/services/orders';
@@ -180,6 +181,35 @@ test('a payment that went through while the app was closed empties the cart', as
   });
 
   expect(await screen.findByRole('button', { name: 'Add Nasi lemak ayam' })).toBeOnTheScreen();
+});
+
+test('a late payment keeps the quantity that was added after ordering', async () => {
+  const firstApp = await renderCheckout();
+  await pay(firstApp, CONFIRMING);
+  const app = await firstApp.restart('/restaurants/restaurant-1/menu');
+  await app.pressControl('Increase Nasi lemak ayam');
+
+  serverOrder = PAID;
+
+  expect(await screen.findByRole('button', { name: /^View cart · 1 item/ })).toBeOnTheScreen();
+});
+
+test('a late payment keeps the other dishes of a cart in storage version 1', async () => {
+  const teaLine = { menuItemId: 'item-2', name: 'Teh', unitPriceCents: 200, qty: 1, note: 'Hot' };
+  const cart = buildCart({ lines: [...buildCart().lines, teaLine], pickupAt: SLOTS[0] });
+  const request = {
+    restaurantId: 'restaurant-1',
+    items: [{ menuItemId: 'item-1', qty: 2, note: '' }],
+    pickupAt: SLOTS[0],
+    expectedTotalCents: 1300,
+  };
+  const state = { cart, submission: { idempotencyKey: 'key', request, orderId: 'order-1' } };
+  await AsyncStorage.setItem('dulang.cart', JSON.stringify({ version: 1, state }));
+  await useCartStore.persist.rehydrate();
+
+  await renderApp('/privacy', { user: buildUser(), replies: { 'GET /orders/order-1': PAID } });
+
+  await waitFor(() => expect(useCartStore.getState().cart).toEqual({ ...cart, lines: [teaLine] }));
 });
 
 test('a slot that the server refuses shows "Pick another time"', async () => {
