@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { MutationDialog } from '@/components/app/MutationDialog';
 import { QueryBoundary } from '@/components/app/QueryBoundary';
 import { SignInGate } from '@/components/app/SignInGate';
-import { Banner, Button, ListGroup, ListRow, Screen, showConfirmationToast } from '@/components/ui';
-import { useDeleteAccount, useDeletionPreview } from '@/hooks/useAccount';
+import { Banner, Button, ListGroup, ListRow, Screen } from '@/components/ui';
+import { useDeleteAccount, useDeletionPreview } from '@/hooks/useAccountDeletion';
 import type { DeletionPreview } from '@/services/account';
+import { selectSessionOwner, useSessionStore } from '@/stores/sessionStore';
 
 const TITLE = 'Delete account';
 
@@ -51,10 +51,8 @@ function DeletionSummary({ notices }: DeletionPreview): ReactElement {
 function AccountDeletion(): ReactElement {
   const preview = useDeletionPreview();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const deleteAccount = useDeleteAccount(() => {
-    showConfirmationToast('Your account was deleted');
-    router.dismissTo('/account');
-  });
+  const deleteAccount = useDeleteAccount();
+  const user = useSessionStore(selectSessionOwner);
   const isAllowed = preview.data?.notices.every((notice) => !notice.isBlocking);
 
   return (
@@ -81,7 +79,7 @@ function AccountDeletion(): ReactElement {
         cancelLabel="Keep account"
         destructive
         mutation={deleteAccount}
-        onConfirm={() => deleteAccount.mutate()}
+        onConfirm={() => user && deleteAccount.mutate(user)}
         onCancel={() => setIsDialogVisible(false)}
       />
     </Screen>

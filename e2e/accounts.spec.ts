@@ -57,3 +57,19 @@ test("a deleted account's address signs up as a new user", async ({
 
   await expect(page.getByText('What should we call you?')).toBeVisible();
 });
+
+test('a deletion whose response is lost is still confirmed', async ({ page }) => {
+  await page.goto('/sign-in');
+  await signUpOnScreen(page);
+  await page.route('**/me', async (route) => {
+    if (route.request().method() !== 'DELETE') return route.fallback();
+    await route.fetch();
+    await route.abort();
+  });
+  await page.goto('/delete-account');
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sign in or sign up' })).toBeVisible();
+});
