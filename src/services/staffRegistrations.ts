@@ -21,7 +21,12 @@ export function searchRegistrations(
 
 export function fetchFarmList(query: RegistrationFilter): Promise<ArrayBuffer> {
   return unwrapResponse(
-    api.GET('/staff/registrations/export', { params: { query }, parseAs: 'arrayBuffer' })
+    api.GET('/staff/registrations/export', {
+      params: { query },
+      parseAs: 'arrayBuffer',
+      // Decompression removes Content-Length, by which the client detects a truncated file.
+      headers: { 'Accept-Encoding': 'identity' },
+    })
   );
 }
 

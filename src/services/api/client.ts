@@ -26,14 +26,29 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
   });
 }
 
+/** On Android, Expo's fetch resolves with the bytes so far if the connection is reset mid-body. */
+async function readCompleteBytes(response: Response): Promise<ArrayBuffer> {
+  const bytes = await response.arrayBuffer();
+  const contentLength = Number(response.headers.get('Content-Length'));
+  if (bytes.byteLength < contentLength) {
+    throw new Error(
+      `The body has ${bytes.byteLength} bytes, but Content-Length is ${contentLength}`
+    );
+  }
+  return bytes;
+}
+
 /**
- * Reads a JSON body until `signal` aborts. On Android, Expo's fetch leaves a read pending forever
- * if the connection drops, or the request is aborted, after the headers have arrived.
+ * Reads the body until `signal` aborts. On Android, Expo's fetch never rejects a read, not even
+ * after an abort, so a connection that stalls after the headers would leave it pending.
  */
-async function bufferJsonBody(response: Response, signal: AbortSignal): Promise<Response> {
+async function bufferBody(response: Response, signal: AbortSignal): Promise<Response> {
   const { status, headers } = response;
-  if (!headers.get('Content-Type')?.includes('json')) return response;
-  const body = await Promise.race([response.text(), rejectOnAbort(signal)]);
+  if (status === 204) return response;
+  // React Native's Response would decode the bytes of a JSON body as Latin-1.
+  const isJson = headers.get('Content-Type')?.includes('json');
+  const pendingBody = isJson ? response.text() : readCompleteBytes(response);
+  const body = await Promise.race([pendingBody, rejectOnAbort(signal)]);
   return new Response(body || null, { status, headers });
 }
 
@@ -46,7 +61,7 @@ async function sendRequest(request: Request): Promise<Response> {
     const signal = AbortSignal.any([request.signal, timeoutSignal]);
     const response = await fetch(request, { signal });
     if (response.status === 401 && token) useSessionStore.getState().expireSession(token);
-    return await bufferJsonBody(response, signal);
+    return await bufferBody(response, signal);
   } catch (cause) {
     throw new NetworkError({ isTimeout: timeoutSignal.aborted, cause });
   }

@@ -1,6 +1,7 @@
 import { resolveWebSocketUrl } from '@/services/api/apiUrl';
 import { api, unwrapResponse } from '@/services/api/client';
 import { ApiError, getErrorMessage, NetworkError } from '@/services/api/errors';
+import { fetchFarmList } from '@/services/staffRegistrations';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import {
@@ -72,6 +73,40 @@ test('a request times out when its response body never arrives', async () => {
   installFakeNetwork({ 'GET /me': user });
 
   await expect(fetchProfile()).rejects.toMatchObject({ name: 'NetworkError', isTimeout: true });
+});
+
+describe('a file download', () => {
+  const exportRoute = 'GET /staff/registrations/export';
+  const filter = { q: '', serviceType: null, state: null };
+
+  function createCsvReply(body: string, contentLength: number) {
+    const headers = { 'Content-Type': 'text/csv', 'Content-Length': String(contentLength) };
+    return new Response(body, { headers });
+  }
+
+  test('times out when its body stalls', async () => {
+    jest.spyOn(AbortSignal, 'timeout').mockReturnValue(AbortSignal.timeout(20));
+    jest.spyOn(Response.prototype, 'arrayBuffer').mockReturnValue(new Promise(() => {}));
+    installFakeNetwork({ [exportRoute]: createCsvReply('number', 6) });
+
+    await expect(fetchFarmList(filter)).rejects.toMatchObject({
+      isTimeout: true,
+      message: 'This is taking too long. Please try again.',
+    });
+  });
+
+  test('fails when its body is shorter than Content-Length', async () => {
+    installFakeNetwork({ [exportRoute]: createCsvReply('num', 6) });
+
+    await expect(fetchFarmList(filter)).rejects.toBeInstanceOf(NetworkError);
+  });
+
+  test('is requested uncompressed, so that it has a Content-Length', async () => {
+    const network = installFakeNetwork({ [exportRoute]: createCsvReply('number', 6) });
+
+    expect((await fetchFarmList(filter)).byteLength).toBe(6);
+    expect(network.getRequests(exportRoute)[0].headers.get('Accept-Encoding')).toBe('identity');
+  });
 });
 
 test('an upload is sent as multipart with a longer timeout', async () => {
