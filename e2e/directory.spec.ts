@@ -68,6 +68,19 @@ test('the Pre-order tile leads to a partner with a Pre-order button', async ({ p
   await expect(page.getByRole('button', { name: 'Pre-order', exact: true })).toBeVisible();
 });
 
+test('Back and the name stay in view at the end of Restaurant Detail', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const [restaurant] = await fetchRestaurants({ acceptsPreOrders: true });
+  await page.goto(`/restaurants/${restaurant!.id}`);
+  await page.getByRole('button', { name: 'Report an error' }).scrollIntoViewIfNeeded();
+
+  const backButton = page.getByRole('button', { name: 'Back', exact: true });
+  await expect(backButton).toBeInViewport({ ratio: 1 });
+  await expect(backButton.locator('..').getByText(restaurant!.name)).toBeInViewport();
+  await backButton.click();
+  await expect(page).toHaveURL('/');
+});
+
 test('with location granted the results are nearest first', async ({ page }) => {
   await grantLocation(page);
   await page.goto('/search');

@@ -64,6 +64,13 @@ test('Search offline', async ({ page }) => {
   await captureScreen(page, 'search-offline-empty', 'No restaurants match');
 });
 
+test('Restaurant Detail, scrolled', async ({ page }) => {
+  await openRestaurant(page, (await fetchRestaurants({ acceptsPreOrders: true }))[0]);
+  await page.getByRole('button', { expanded: false, name: /Open|Close/ }).click();
+  await page.getByText('Report an error').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'restaurant-scrolled', 'Report an error');
+});
+
 test('Restaurant Detail and Saved', async ({ page }) => {
   await page.goto('/saved');
   await captureScreen(page, 'saved-empty', 'Nothing saved yet');

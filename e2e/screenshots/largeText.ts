@@ -42,6 +42,8 @@ test('ordering', async ({ page, signIn }) => {
   const shop = await createPartnerRestaurant({ name: RESTAURANT_NAME });
   await page.goto(`/restaurants/${shop.restaurant.id}`);
   await captureScreen(page, 'large-text-restaurant', RESTAURANT_NAME);
+  await page.getByText('Report an error').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'large-text-restaurant-scrolled', 'Report an error');
   await fillCart(page, shop);
   await captureScreen(page, 'large-text-menu', 'S$6.50');
   await pressFirstButton(page, /^View cart/);

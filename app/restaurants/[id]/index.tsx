@@ -3,7 +3,6 @@ import { useEffect, type ReactElement } from 'react';
 
 import { QueryBoundary } from '@/components/app/QueryBoundary';
 import { RestaurantDetail } from '@/components/restaurants/RestaurantDetail';
-import { StatusBarBackdrop } from '@/components/restaurants/RestaurantHero';
 import { ListSkeleton, Skeleton } from '@/components/ui';
 import { useRestaurant } from '@/hooks/useRestaurants';
 import { useRestaurantCacheStore } from '@/stores/restaurantCacheStore';
@@ -29,12 +28,7 @@ export default function RestaurantRoute(): ReactElement {
 
   return (
     <QueryBoundary query={query} screenTitle="Restaurant" skeleton={SKELETON}>
-      {(restaurant) => (
-        <>
-          <RestaurantDetail restaurant={restaurant} query={query} />
-          <StatusBarBackdrop restaurant={restaurant} />
-        </>
-      )}
+      {(restaurant) => <RestaurantDetail restaurant={restaurant} query={query} />}
     </QueryBoundary>
   );
 }

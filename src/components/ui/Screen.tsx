@@ -22,6 +22,8 @@ interface ScreenProps {
   edgeToEdge?: boolean;
   /** Enables pull to refresh on a scrollable body, until the returned promise settles. */
   onRefresh?: () => Promise<unknown>;
+  /** Reports the vertical offset of a scrollable body. */
+  onScroll?: (offset: number) => void;
   /** The bottom action bar, which stays above the keyboard. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
@@ -36,6 +38,7 @@ export function Screen({
   edgeToEdge = false,
   padded = !edgeToEdge,
   onRefresh,
+  onScroll,
   footer,
   contentStyle,
   children,
@@ -56,6 +59,7 @@ export function Screen({
           bottomOffset={(footer ? footerHeight - bottomInset : 0) + SPACING.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+          onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
           contentContainerStyle={[
             styles.scrollContent,
             padded && styles.padded,

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import type { Restaurant } from '@/services/restaurants';
 import { formatDate } from '@/utils/dates';
@@ -18,6 +19,31 @@ async function openRestaurant(overrides: Partial<Restaurant> = {}) {
   await screen.findByText(NASI_LEMAK.name);
   return app;
 }
+
+function scrollTo(y: number) {
+  const [scrollView] = screen.UNSAFE_getAllByType(ScrollView);
+  fireEvent.scroll(scrollView!, { nativeEvent: { contentOffset: { y } } });
+}
+
+test.each(['Back', 'Share', 'Save'])('%s is outside the scrolling content', async (name) => {
+  await openRestaurant();
+  const content = within(screen.UNSAFE_getAllByType(ScrollView)[0]!);
+
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  expect(content.getByText(NASI_LEMAK.name)).toBeOnTheScreen();
+  expect(content.queryByRole('button', { name })).toBeNull();
+});
+
+test('the header shows the name only while the hero is scrolled away', async () => {
+  await openRestaurant();
+
+  const nameCounts = [50, 300, 0].map((y) => {
+    scrollTo(y);
+    return screen.getAllByText(NASI_LEMAK.name).length;
+  });
+
+  expect(nameCounts).toEqual([1, 2, 1]);
+});
 
 test("the detail opens from the list's data before its own request is answered", async () => {
   const app = await renderDirectory('/search', {
