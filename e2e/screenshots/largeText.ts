@@ -1,9 +1,11 @@
 // The main screens at 200% text size, with a name of 60 characters.
+import type { Page } from '@playwright/test';
+
 import { createAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { pressFirstButton } from '../support/controls';
-import { test } from '../support/fixtures';
-import { fillCart } from '../support/orderingScreens';
+import { expect, test } from '../support/fixtures';
+import { fillCart, openCheckout } from '../support/orderingScreens';
 import { createPaidOrder, createPartnerRestaurant } from '../support/orders';
 import { advanceOrder } from '../support/partner';
 import { SEEDED_BARCODES } from '../support/scanning';
@@ -19,6 +21,28 @@ test.beforeEach(async ({ page }) => {
     if (location.protocol === 'http:') localStorage.setItem('dulang.fontScale', '2');
   });
 });
+
+/** Fails if a time on the screen is clipped, or takes more than one line, on a small phone. */
+async function expectUnwrappedTimes(page: Page) {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const times = page.getByText(/\d\s[ap]m/).filter({ visible: true });
+  await times.first().waitFor();
+  const wrappedTimes = await times.evaluateAll((elements) =>
+    elements
+      .flatMap((element) => [...element.childNodes])
+      .filter((node) => node instanceof Text)
+      .flatMap((node) =>
+        [...node.data.matchAll(/[\d:]+\s[ap]m/g)].flatMap(({ 0: time, index }) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + time.length);
+          const isClipped = range.getBoundingClientRect().right > innerWidth;
+          return range.getClientRects().length > 1 || isClipped ? [time] : [];
+        })
+      )
+  );
+  expect.soft(wrappedTimes, `wrapped times at ${page.url()}`).toEqual([]);
+}
 
 test('browsing', async ({ page, signIn }) => {
   await signIn({ profile: { displayName: PERSON_NAME } });
@@ -53,6 +77,31 @@ test('ordering', async ({ page, signIn }) => {
   await advanceOrder(shop.partner, order.id, 'ready');
   await page.goto(`/orders/${order.id}`);
   await captureScreen(page, 'large-text-order', /^\d{3} \d{3}$/);
+});
+
+test('the widest times stay on one line', async ({ page, signIn }) => {
+  const day = [['10:30', '22:30']];
+  const hours = { mon: day, tue: day, wed: day, thu: day, fri: day, sat: day, sun: day };
+  const { restaurant } = await createPartnerRestaurant({ hours });
+  await signIn({ role: 'partner', restaurantId: restaurant.id });
+  await page.goto(`/restaurants/${restaurant.id}`);
+  await page.getByRole('button', { expanded: false, name: /Open|Close/ }).click();
+  await page.getByText('Thursday').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'large-text-restaurant-hours', 'Thursday');
+  await expectUnwrappedTimes(page);
+
+  await page.goto('/partner/hours');
+  await captureScreen(page, 'large-text-partner-hours', /10:30\spm/);
+  await expectUnwrappedTimes(page);
+
+  const slots = { slots: ['2099-01-01T14:30:00Z'], utcOffsetMinutes: 480 };
+  await openCheckout(page, await createPartnerRestaurant());
+  await page.route('**/pickup-slots', (route) => route.fulfill({ json: slots }));
+  await page.reload();
+  await pressFirstButton(page, 'Change pickup time');
+  await page.getByRole('radio', { name: '10:30 pm' }).click();
+  await captureScreen(page, 'large-text-checkout-time', 'Change');
+  await expectUnwrappedTimes(page);
 });
 
 test('the partner console', async ({ page, signIn }) => {

@@ -4,7 +4,8 @@ import moment, { type Moment } from 'moment';
 type Instant = string | number | Date;
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-const TIME_FORMAT = 'h:mm a';
+/** The no-break space keeps "am" or "pm" on the same line as the digits. */
+const TIME_FORMAT = 'h:mm\u00A0a';
 const DATE_FORMAT = 'D MMM YYYY';
 
 /** Without `utcOffsetMinutes`, this and the functions below use the device's zone. */
@@ -21,6 +22,11 @@ export function formatTime(instant: Instant, utcOffsetMinutes?: number): string 
 /** "21:30" gives "9:30 pm". */
 export function formatTimeOfDay(timeOfDay: string): string {
   return moment.utc(timeOfDay, 'HH:mm').format(TIME_FORMAT);
+}
+
+/** Like formatTimeOfDay, but "21:00" gives "9 pm". */
+export function formatShortTime(timeOfDay: string): string {
+  return formatTimeOfDay(timeOfDay).replace(':00', '');
 }
 
 /** "31 Aug 2027". A calendar date such as "2027-08-31" is the same day in every zone. */

@@ -1,6 +1,7 @@
 import moment from 'moment';
 
 import type { Schemas } from '@/services/api/types';
+import { formatShortTime } from '@/utils/dates';
 
 export type Weekday = 'mon' | 'tue' | 'wed' | 'thu' | 'fri' | 'sat' | 'sun';
 
@@ -27,8 +28,7 @@ export function getWeekday(now: number, utcOffsetMinutes: number): Weekday {
 /** "22:00" gives "10 pm", "14:30" gives "2:30 pm" and "00:00" gives "midnight". */
 export function formatOpeningTime(timeOfDay: string): string {
   if (timeOfDay === '00:00') return 'midnight';
-  const time = moment.utc(timeOfDay, 'HH:mm');
-  return time.format(time.minutes() === 0 ? 'h a' : 'h:mm a');
+  return formatShortTime(timeOfDay);
 }
 
 /** "11 am – 2:30 pm" for each interval, joined by `separator`, or "Closed". */

@@ -2,6 +2,7 @@ import moment from 'moment';
 
 import type { Restaurant } from '@/services/restaurants';
 import type { Tone } from '@/theme';
+import { formatShortTime } from '@/utils/dates';
 import { formatOpeningTime, WEEKDAY_NAMES, WEEKDAYS, type WeeklyHours } from '@/utils/hours';
 
 interface OpenState {
@@ -55,7 +56,7 @@ function describeOpening(start: number, currentMinute: number): string {
   const dayIndex = Math.floor(start / MINUTES_PER_DAY);
   const dayCount = dayIndex - Math.floor(currentMinute / MINUTES_PER_DAY);
   // "Midnight tomorrow" would be read as a day later than it is.
-  const time = start % MINUTES_PER_DAY === 0 ? '12 am' : formatMinute(start);
+  const time = start % MINUTES_PER_DAY === 0 ? formatShortTime('00:00') : formatMinute(start);
   if (dayCount === 0) return `opens ${time}`;
   const day = dayCount === 1 ? 'tomorrow' : WEEKDAY_NAMES[WEEKDAYS[dayIndex % 7]!].slice(0, 3);
   return `opens ${time} ${day}`;

@@ -17,19 +17,19 @@ const SPLIT_FRIDAY = {
 };
 
 test.each([
-  ['15T10:59', 'Closed', 'opens 11 am'],
-  ['15T11:00', 'Open', 'until 12:30 pm'],
-  ['15T12:00', 'Closes soon', '12:30 pm'],
-  ['15T12:30', 'Closed', 'opens 2:30 pm'],
-  ['15T22:00', 'Closed', 'opens 11 am Fri'],
-  ['14T09:00', 'Closed', 'opens 11 am tomorrow'],
+  ['15T10:59', 'Closed', 'opens 11\u00A0am'],
+  ['15T11:00', 'Open', 'until 12:30\u00A0pm'],
+  ['15T12:00', 'Closes soon', '12:30\u00A0pm'],
+  ['15T12:30', 'Closed', 'opens 2:30\u00A0pm'],
+  ['15T22:00', 'Closed', 'opens 11\u00A0am Fri'],
+  ['14T09:00', 'Closed', 'opens 11\u00A0am tomorrow'],
 ])('split hours at %s read "%s · %s"', (localTime, label, detail) => {
   expect(getStateAt(SPLIT_FRIDAY, localTime)).toMatchObject({ label, detail });
 });
 
 test('a closing time before the opening time is on the next day', () => {
   const hours = { thu: [['07:00', '04:00']], fri: [['09:00', '17:00']] };
-  expect(getStateAt(hours, '15T02:00')).toMatchObject({ isOpen: true, detail: 'until 4 am' });
+  expect(getStateAt(hours, '15T02:00')).toMatchObject({ isOpen: true, detail: 'until 4\u00A0am' });
   expect(getStateAt(hours, '15T05:00').isOpen).toBe(false);
 });
 
@@ -64,8 +64,14 @@ test('unknown hours are not open', () => {
 test.each([
   [[], 'Closed'],
   [[['00:00', '00:00']], 'Open 24 hours'],
-  [[['18:00', '00:00']], '6 pm – midnight'],
-  [SPLIT_FRIDAY.fri, '11 am – 12:30 pm, 2:30 pm – 10 pm'],
+  [[['18:00', '00:00']], '6\u00A0pm – midnight'],
+  [SPLIT_FRIDAY.fri, '11\u00A0am – 12:30\u00A0pm, 2:30\u00A0pm – 10\u00A0pm'],
 ])('the daily hours %j read "%s"', (intervals, expected) => {
   expect(formatDailyHours(intervals)).toBe(expected);
+});
+
+test('an opening at midnight cannot wrap before "am"', () => {
+  const hours = buildDailyHours(['00:00', '04:00']);
+
+  expect(getStateAt(hours, '15T22:00').detail).toBe('opens 12\u00A0am tomorrow');
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { HalalBadge } from '@/components/restaurants/HalalBadge';
 import { HalalNotices } from '@/components/restaurants/HalalNotices';
 import { Button, ListGroup, ListRow } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Restaurant } from '@/services/restaurants';
 import { SPACING } from '@/theme';
 
@@ -20,6 +21,12 @@ export function PickupDetails({
   pickupText,
   onChangeTime,
 }: PickupDetailsProps): ReactElement {
+  // Beside the button, an enlarged time would break mid-word.
+  const isLargeText = useIsLargeText();
+  const changeButton = onChangeTime && (
+    <Button variant="link" label="Change" aria-label="Change pickup time" onPress={onChangeTime} />
+  );
+
   return (
     <>
       <ListGroup>
@@ -33,20 +40,9 @@ export function PickupDetails({
             <HalalBadge restaurant={restaurant} />
           </View>
         </ListRow>
-        <ListRow
-          icon="time-outline"
-          title={pickupText}
-          trailing={
-            onChangeTime && (
-              <Button
-                variant="link"
-                label="Change"
-                aria-label="Change pickup time"
-                onPress={onChangeTime}
-              />
-            )
-          }
-        />
+        <ListRow icon="time-outline" title={pickupText} trailing={!isLargeText && changeButton}>
+          {isLargeText && <View style={styles.stackedButton}>{changeButton}</View>}
+        </ListRow>
       </ListGroup>
       <HalalNotices restaurant={restaurant} />
     </>
@@ -55,4 +51,5 @@ export function PickupDetails({
 
 const styles = StyleSheet.create({
   badge: { marginTop: SPACING.xs },
+  stackedButton: { alignItems: 'flex-start' },
 });

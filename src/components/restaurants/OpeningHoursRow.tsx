@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { OpenStateText } from '@/components/restaurants/OpenStateText';
 import { ListRow, Text } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Restaurant } from '@/services/restaurants';
 import { SPACING } from '@/theme';
 import { formatTime } from '@/utils/dates';
@@ -17,6 +18,8 @@ interface OpeningHoursRowProps {
 /** The open state, which expands to the week's hours in the restaurant's zone. */
 export function OpeningHoursRow({ restaurant, now }: OpeningHoursRowProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
+  // Beside the day, an enlarged time would not fit.
+  const isLargeText = useIsLargeText();
   const { hours, utcOffsetMinutes } = restaurant;
   const title = <OpenStateText restaurant={restaurant} large />;
   if (!hours) return <ListRow icon="time-outline" title={title} />;
@@ -39,11 +42,11 @@ export function OpeningHoursRow({ restaurant, now }: OpeningHoursRowProps): Reac
             const variant = weekday === today ? 'captionStrong' : 'caption';
             const tone = weekday === today ? 'default' : 'secondary';
             return (
-              <View key={weekday} accessible style={styles.day}>
+              <View key={weekday} accessible style={!isLargeText && styles.day}>
                 <Text variant={variant} tone={tone}>
                   {WEEKDAY_NAMES[weekday]}
                 </Text>
-                <Text variant={variant} tone={tone} align="right" style={styles.intervals}>
+                <Text variant={variant} tone={tone} style={!isLargeText && styles.intervals}>
                   {formatDailyHours(hours[weekday], '\n')}
                 </Text>
               </View>
@@ -64,5 +67,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.lg,
   },
   day: { flexDirection: 'row', gap: SPACING.md },
-  intervals: { flex: 1 },
+  intervals: { flex: 1, textAlign: 'right' },
 });
