@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { createAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { pressFirstButton } from '../support/controls';
+import { pickCountry } from '../support/directory';
 import { expect, test } from '../support/fixtures';
 import { fillCart, openCheckout } from '../support/orderingScreens';
 import { createPaidOrder, createPartnerRestaurant } from '../support/orders';
@@ -59,6 +60,17 @@ test('browsing', async ({ page, signIn }) => {
     await page.goto(url);
     await captureScreen(page, `large-text-${name}`, text);
   }
+});
+
+test('the longest country name is whole on a small phone', async ({ page }) => {
+  await page.goto('/search');
+  await pickCountry(page, 'United States');
+  await captureScreen(page, 'large-text-search-country', 'restaurants');
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  const title = page.getByRole('button', { name: /^Country: / }).getByText('United States');
+  await expect(title).toBeInViewport({ ratio: 1 });
+  expect(await title.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
 });
 
 test('ordering', async ({ page, signIn }) => {

@@ -64,14 +64,12 @@ export function SearchControls({ search }: SearchControlsProps): ReactElement {
           onPress={() => setSheet('filters')}
         />
       </View>
-      <View style={styles.row}>
-        <View style={styles.country}>
-          <PickerTitle
-            title={countryName}
-            aria-label={`Country: ${countryName}`}
-            onPress={() => setSheet('country')}
-          />
-        </View>
+      <View style={styles.wrappingRow}>
+        <PickerTitle
+          title={countryName}
+          aria-label={`Country: ${countryName}`}
+          onPress={() => setSheet('country')}
+        />
         <UnderlineTabs options={VIEW_OPTIONS} value={view} onChange={setView} />
       </View>
       <QuickFilters parameters={search.parameters} onOpenPicker={setSheet} />
@@ -106,5 +104,12 @@ const styles = StyleSheet.create({
   controls: { gap: 2, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   flexible: { flex: 1 },
-  country: { flex: 1, flexDirection: 'row' },
+  // With enlarged text, the tabs move below the country.
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

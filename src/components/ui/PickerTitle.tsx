@@ -21,7 +21,7 @@ export function PickerTitle({
 }: PickerTitleProps): ReactElement {
   return (
     <Touchable aria-label={accessibleName} onPress={() => onPress()} style={styles.row}>
-      <Text variant="heading" role="none" numberOfLines={1} style={styles.title}>
+      <Text variant="heading" role="none" style={styles.title}>
         {title}
       </Text>
       <Icon name="chevron-down" size={18} />

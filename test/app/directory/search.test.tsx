@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../support/fakeAdapters';
 import { createErrorReply, withholdReply } from '../../support/fakeNetwork';
@@ -20,6 +20,16 @@ async function openSearch(options?: Parameters<typeof renderDirectory>[1]) {
   await screen.findByText(NASI_LEMAK.name);
   return app;
 }
+
+test('the view tabs wrap below the country name instead of shortening it', async () => {
+  await openSearch();
+
+  let row = screen.UNSAFE_getAllByProps({ role: 'tablist' })[0]!.parent!;
+  while (typeof row.type !== 'string') row = row.parent!;
+
+  expect(row).toHaveStyle({ flexWrap: 'wrap' });
+  expect(within(row).getByText('Singapore')).not.toHaveProp('numberOfLines');
+});
 
 test('the previous results stay while a new search loads', async () => {
   const app = await openSearch();
