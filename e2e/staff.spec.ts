@@ -29,7 +29,6 @@ test("a guest's report on a restaurant leads to a corrected badge in search", as
   await staffPage.goto('/staff/reports');
   await staffPage.getByRole('button', { name: restaurant.name }).click();
   await getButton(staffPage, 'Edit restaurant').click();
-  await getButton(staffPage, 'Edit details').click();
   await staffPage.getByRole('radio', { name: /^Muslim-friendly/ }).click();
   await saveRestaurantForm(staffPage);
   await expect(staffPage.getByText('Halal certified → Muslim-friendly')).toBeVisible();

@@ -21,7 +21,7 @@ export function ListingCard({ report }: ListingCardProps): ReactElement {
     : [product?.brand, product?.barcode];
 
   function openEditor(): void {
-    if (restaurant) router.push(`/staff/restaurants/${restaurant.id}`);
+    if (restaurant) router.push(`/staff/restaurants/${restaurant.id}/edit`);
     if (product) router.push(`/staff/products/${product.barcode}`);
   }
 
@@ -47,6 +47,14 @@ export function ListingCard({ report }: ListingCardProps): ReactElement {
         onPress={openEditor}
         style={styles.button}
       />
+      {/* Archiving and verifying are on the record, not in the form. */}
+      {restaurant && (
+        <Button
+          variant="link"
+          label="View record"
+          onPress={() => router.push(`/staff/restaurants/${restaurant.id}`)}
+        />
+      )}
     </Card>
   );
 }

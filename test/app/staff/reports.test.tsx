@@ -42,7 +42,11 @@ async function renderAsStaff(url: string, replies: Replies = {}) {
   const app = await renderApp(url, {
     user: STAFF_USER,
     replies: { 'GET /staff/reports': createPage([]), [DETAIL_ROUTE]: buildReport(), ...replies },
-    routes: { 'staff/restaurants/[id]/index': () => null, 'staff/products/[barcode]': () => null },
+    routes: {
+      'staff/restaurants/[id]/index': () => null,
+      'staff/restaurants/[id]/edit': () => null,
+      'staff/products/[barcode]': () => null,
+    },
   });
   return app;
 }
@@ -61,11 +65,18 @@ test('lists the reports of the selected state', async () => {
   expect(await screen.findByText('No dismissed reports')).toBeOnTheScreen();
 });
 
+test('"View record" opens the record, where a closed restaurant is archived', async () => {
+  const app = await renderAsStaff(DETAIL_URL);
+  await app.pressControl('View record');
+
+  expect(app.getPathname()).toBe('/staff/restaurants/restaurant-1');
+});
+
 test("refreshes the listing on return from the restaurant's editor", async () => {
   const app = await renderAsStaff(DETAIL_URL);
   expect(await screen.findByText('“The certificate is gone.”')).toBeOnTheScreen();
   await app.pressControl('Edit restaurant');
-  expect(app.getPathname()).toBe('/staff/restaurants/restaurant-1');
+  expect(app.getPathname()).toBe('/staff/restaurants/restaurant-1/edit');
 
   const restaurant = { ...RESTAURANT, halalStatus: 'muslim_friendly' } as const;
   app.network.setReplies({ [DETAIL_ROUTE]: buildReport({ restaurant }) });
