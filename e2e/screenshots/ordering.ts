@@ -49,7 +49,7 @@ test('a long menu, an expired certificate, offline and paused', async ({ page })
   await getButton(page, /^View cart/).click();
   await captureScreen(page, 'checkout-signed-out');
   await setOffline(page, true);
-  await captureScreen(page, 'checkout-offline');
+  await captureScreen(page, 'checkout-saved-offline');
   await setOffline(page, false);
 
   await api.PUT('/partner/restaurant/accepting-orders', { body: { acceptingOrders: false } });

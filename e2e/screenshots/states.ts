@@ -5,6 +5,7 @@ import { createAccount, type Account } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { pressFirstButton } from '../support/controls';
 import { setOffline, test } from '../support/fixtures';
+import { fillCart } from '../support/orderingScreens';
 import { createPartnerRestaurant } from '../support/orders';
 import { SEEDED_BARCODES } from '../support/scanning';
 import { API_URL } from '../support/settings';
@@ -131,3 +132,11 @@ for (const role of Object.keys(ROUTES) as Role[]) {
     }
   }
 }
+
+// Checkout requests nothing without a cart, so it is not in ROUTES.
+test('checkout without content', async ({ page }) => {
+  await fillCart(page, await createPartnerRestaurant());
+  // A saved menu would be shown instead of these states.
+  await page.addInitScript(() => localStorage.removeItem('dulang.queryCache'));
+  await captureQueryStates(page, 'checkout', '/checkout');
+});
