@@ -55,9 +55,10 @@ class RowChange:
 
 @dataclass(frozen=True)
 class BatchPlan:
-    changes: list[RowChange] = field(default_factory=list)
-    # These store the new restaurants. An update's statement depends on the row once it is locked.
+    creation_count: int = 0
     creation_statements: list[Insert] = field(default_factory=list)
+    # Their statements are built later, once the rows are locked.
+    updates: list[RowChange] = field(default_factory=list)
 
 
 async def import_restaurant_rows(
@@ -81,18 +82,18 @@ class RestaurantImporter:
         self._now = now
         # The line that matched or created each restaurant. A second such line is a duplicate.
         self._line_numbers: dict[uuid.UUID, int] = {}
+        # The last batch's rows, which the next batch's query is too early to find.
+        self._pending_rows: list[Values] = []
 
     async def import_batches(self, batches: Iterable[list[TableRow]]) -> None:
         parsed_batches = map(self._parse_rows, batches)
         parsed_rows = next(parsed_batches, None)
         plan = BatchPlan()
         while parsed_rows is not None:
-            candidates = await self._fetch_candidates(list(parsed_rows.values()))
+            stored_rows = await self._fetch_candidates(list(parsed_rows.values()))
             # This batch is validated, and the next one read, while PostgreSQL stores the last.
             preparation = asyncio.create_task(
-                asyncio.to_thread(
-                    self._prepare_batch, parsed_rows, candidates, plan, parsed_batches
-                )
+                asyncio.to_thread(self._prepare_batch, parsed_rows, stored_rows, parsed_batches)
             )
             await self._store_batch(plan)
             plan, parsed_rows = await preparation
@@ -101,16 +102,22 @@ class RestaurantImporter:
     def _prepare_batch(
         self,
         parsed_rows: ParsedRows,
-        candidates: Candidates,
-        previous_plan: BatchPlan,
+        stored_rows: list[Values],
         parsed_batches: Iterator[ParsedRows],
     ) -> tuple[BatchPlan, ParsedRows | None]:
-        for change in previous_plan.changes:
-            _add_candidate(candidates, change.complete_row)
+        candidates: Candidates = defaultdict(list)
+        for values in stored_rows + self._pending_rows:
+            _add_candidate(candidates, values)
         changes = self._plan_changes(parsed_rows, candidates)
+        self._pending_rows = [change.complete_row for change in changes]
+
         creations = [change for change in changes if not change.stored_values]
-        statements = self._build_statements(creations, build_restaurant_insert)
-        return BatchPlan(changes, statements), next(parsed_batches, None)
+        plan = BatchPlan(
+            creation_count=len(creations),
+            creation_statements=self._build_statements(creations, build_restaurant_insert),
+            updates=[change for change in changes if change.stored_values],
+        )
+        return plan, next(parsed_batches, None)
 
     def _parse_rows(self, rows: list[TableRow]) -> ParsedRows:
         parsed_rows: ParsedRows = {}
@@ -135,17 +142,13 @@ class RestaurantImporter:
         for column, reason in sorted(error.reasons_by_column.items()):
             self._report.reject_row(line_number, column, reason)
 
-    async def _fetch_candidates(self, rows: list[Values]) -> Candidates:
-        """Return the stored restaurants that `rows` might match, by each of their identities."""
+    async def _fetch_candidates(self, rows: list[Values]) -> list[Values]:
+        """Return the stored restaurants that `rows` might match."""
         source_ids = [_get_source_id(row) for row in rows if "source_id" in row]
         latitudes = [row["lat"] for row in rows if "lat" in row]
-        stored_rows = await self._fetch_stored_values(
+        return await self._fetch_stored_values(
             _build_any_condition("source_id", source_ids) | _build_any_condition("lat", latitudes)
         )
-        candidates: Candidates = defaultdict(list)
-        for stored_values in stored_rows:
-            _add_candidate(candidates, stored_values)
-        return candidates
 
     async def _fetch_stored_values(
         self, condition: ColumnElement[bool], *, for_update: bool = False
@@ -205,12 +208,11 @@ class RestaurantImporter:
         return bool(stored_values.get("is_edited_in_app")) and not self._should_overwrite
 
     async def _store_batch(self, plan: BatchPlan) -> None:
-        updates = [change for change in plan.changes if change.stored_values]
-        locked_updates = await self._lock_updated_rows(updates)
+        locked_updates = await self._lock_updated_rows(plan.updates)
         update_statements = self._build_statements(locked_updates, build_restaurant_upsert)
         for statement in plan.creation_statements + update_statements:
             await self._session.execute(statement)
-        self._report.created_count += len(plan.changes) - len(updates)
+        self._report.created_count += plan.creation_count
         self._report.updated_count += len(locked_updates)
 
     async def _lock_updated_rows(self, updates: list[RowChange]) -> list[RowChange]:
