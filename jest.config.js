@@ -27,4 +27,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first render in a file transforms React Native, which is slow without a cache.
   testTimeout: 60_000,
+  // A worker's heap grows with each file, and Jest reports a leak if its exit takes over 500 ms.
+  workerIdleMemoryLimit: '1GB',
 };
