@@ -21,8 +21,8 @@ def replace_database_name(database_url: str, database_name: str) -> str:
     return make_url(database_url).set(database=database_name).render_as_string(hide_password=False)
 
 
-async def create_database(database_url: str) -> None:
-    """Create the database if it is missing, and migrate it."""
+async def create_database(database_url: str, *, revision: str = "head") -> None:
+    """Create the database if it is missing, and migrate it to `revision`."""
     try:
         connection = await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
         await connection.close()
@@ -32,7 +32,7 @@ async def create_database(database_url: str) -> None:
         )
     config = Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
     # The migration environment starts an event loop of its own.
-    await asyncio.to_thread(command.upgrade, config, "head")
+    await asyncio.to_thread(command.upgrade, config, revision)
 
 
 async def drop_database(database_url: str) -> None:

@@ -107,7 +107,7 @@ def run_jobs(context):
 
 
 @pytest.fixture
-def run_contending(context, session):
+def wait_for_blocked_connections(context):
     async def wait_for_blocked_connections(expected_count):
         async with asyncio.timeout(30):
             while True:
@@ -116,6 +116,11 @@ def run_contending(context, session):
                         return
                 await asyncio.sleep(0.01)
 
+    return wait_for_blocked_connections
+
+
+@pytest.fixture
+def run_contending(session, wait_for_blocked_connections):
     async def run_contending(invoice_id, *requests):
         """Queue `requests` on the invoice's lock in the given order, then release them together."""
         await lock_invoice(session, invoice_id=invoice_id)

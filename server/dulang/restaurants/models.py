@@ -38,19 +38,34 @@ class Restaurant(Base):
     __tablename__ = "restaurants"
     __table_args__ = (
         CheckConstraint("halal_type <> 'certified' OR certifier IS NOT NULL", name="has_certifier"),
-        Index(None, "country", "search_terms", postgresql_using="gin"),
+        # With the country in each term, a lookup reads none of the other countries' entries.
+        Index(
+            "ix_restaurants_country_terms",
+            text("prefix_terms(country::text, search_terms)"),
+            text("prefix_terms(country::text, name_terms)"),
+            postgresql_using="gin",
+        ),
+        # The first key separates the countries, and the Halal types within each country.
         # Each branch has a signature of its terms, so a scan by distance skips those without a
         # match. strip() changes no value; it keeps the planner from choosing the GIN index.
         Index(
             "ix_restaurants_position_terms",
-            "country",
+            func.get_partition_key(column("country"), column("halal_type")),
             "position",
             func.strip(column("search_terms")).label("terms"),
             postgresql_using="gist",
             postgresql_ops={"terms": "tsvector_ops(siglen=256)"},
             postgresql_where=text("NOT is_archived"),
         ),
-        Index(None, "lat", "lng", "country", "is_archived"),
+        # A map that is filtered by Halal type reads only this index.
+        Index(
+            None,
+            "lat",
+            "lng",
+            "country",
+            "is_archived",
+            postgresql_include=["halal_type", "certified_until"],
+        ),
         Index(None, "country", "sort_name", "id", "certified_until"),
         Index(None, "country", postgresql_where=text("accepts_pre_orders")),
         Index(None, "sort_name", "id"),

@@ -8,10 +8,12 @@ from sqlalchemy import ColumnElement, and_, cast, func, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dulang.core.countries import Country
 from dulang.core.pagination import RowPage, fetch_page
 from dulang.restaurants.editing_schemas import DuplicateParameters, StaffRestaurantParameters
 from dulang.restaurants.models import HalalType, Restaurant
-from dulang.restaurants.text import format_prefix_query, normalize_text, split_words
+from dulang.restaurants.search.tsquery import format_tsquery, get_indexed_terms, get_prefix_operand
+from dulang.restaurants.text import get_all_query_terms, normalize_text, split_words
 
 # 30 days, and the expiry date itself, through which a certificate is valid.
 DUE_CERTIFICATE_PERIOD = timedelta(days=31)
@@ -30,8 +32,8 @@ async def list_restaurants(
     )
     statement = select(Restaurant).filter_by(**filters)
     if words := split_words(parameters.q):
-        query = cast(format_prefix_query(words), TSQUERY)
-        statement = statement.where(Restaurant.search_terms.bool_op("@@")(query))
+        countries = [parameters.country] if parameters.country else list(Country)
+        statement = statement.where(_build_text_condition(words, countries))
     if parameters.certificates:
         statement = statement.where(_build_due_condition(now))
     return await fetch_page(
@@ -50,6 +52,12 @@ async def count_due_certificates(session: AsyncSession, *, now: datetime) -> int
     """Count the listed restaurants whose certificate has expired or expires within 30 days."""
     statement = select(func.count()).select_from(Restaurant).where(_build_due_condition(now))
     return (await session.execute(statement)).scalar_one()
+
+
+def _build_text_condition(words: list[str], countries: list[Country]) -> ColumnElement[bool]:
+    operands = [get_prefix_operand(term) for term in get_all_query_terms(words)]
+    query = "|".join(format_tsquery(operands, country=country) for country in countries)
+    return get_indexed_terms(Restaurant.search_terms).bool_op("@@")(cast(query, TSQUERY))
 
 
 def _build_due_condition(now: datetime) -> ColumnElement[bool]:

@@ -128,3 +128,21 @@ async def test_bounds_contain_every_match(client, session):
 
 async def test_bounds_are_null_without_matches(client):
     assert (await client.get("/restaurants/bounds")).json() == {"bounds": None}
+
+
+@pytest.mark.parametrize("change", [{"lat": 1.35}, {"is_archived": True}])
+async def test_bounds_shrink_when_the_outermost_restaurant_leaves(client, session, change):
+    await create_restaurants(session, {"lat": 1.3}, {"lat": 1.4})
+    await edit_restaurant(session, await create_restaurant(session, lat=5.4), **change)
+
+    response = await client.get("/restaurants/bounds")
+
+    assert response.json()["bounds"]["north"] == 1.4
+
+
+async def test_restaurant_whose_country_is_corrected_moves_to_that_map(client, session):
+    await edit_restaurant(session, await create_restaurant(session, lat=1.46), country="MY")
+
+    pin_counts = [len((await get_markers(client, country=code))["pins"]) for code in ("SG", "MY")]
+
+    assert pin_counts == [0, 1]

@@ -141,6 +141,39 @@ async def test_edit_changes_the_order_for_a_frequent_word(client, session):
     assert await search_names(client, q="nasi", limit=2) == ["Abang Nasi", "Ayam Nasi"]
 
 
+async def test_pages_continue_through_many_branches_with_the_exact_name(client, session):
+    rows = [{"id": uuid.uuid4(), "name": "Ayam Penyet"} for _ in range(FREQUENT_COUNT)]
+    await create_restaurants(session, *rows)
+
+    assert await fetch_all_ids(client, q="ayam penyet") == sorted(row["id"] for row in rows)
+
+
+async def test_frequent_words_that_are_rare_together_are_counted_exactly(client, session):
+    names = ["Nasi Lemak", "Ayam Penyet"] * FREQUENT_COUNT + ["Nasi Ayam Hainan"] * 3
+    await create_restaurants(session, *({"name": name} for name in names))
+
+    response = await client.get("/restaurants", params={"q": "nasi ayam", "country": "SG"})
+
+    assert response.json()["totalCount"] == 3
+
+
+@pytest.mark.parametrize(
+    ("halal_type", "expected_names"),
+    [("certified", ["Valid"]), ("muslim_friendly", ["Uncertified"])],
+)
+async def test_distance_order_applies_the_halal_type(client, session, halal_type, expected_names):
+    await create_restaurants(
+        session,
+        {"name": "Valid", **build_certificate()},
+        {"name": "Expired", **build_certificate(date(2020, 1, 1))},
+        {"name": "Uncertified"},
+    )
+
+    names = await search_names(client, halalType=halal_type, country="SG", lat=1.3, lng=103.8)
+
+    assert names == expected_names
+
+
 async def test_pages_merge_the_countries(client, session):
     await create_restaurants(
         session, {"name": "B"}, {"name": "A", "country": "US"}, {"name": "C", "country": "MY"}

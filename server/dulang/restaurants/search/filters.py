@@ -25,7 +25,7 @@ from sqlalchemy import (
     select,
     true,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.types import TypeEngine
 
 from dulang.core.countries import Country
@@ -34,6 +34,13 @@ from dulang.restaurants.models import HalalType, Restaurant
 from dulang.restaurants.search.geometry import convert_km_to_chord, get_unit_vector
 from dulang.restaurants.search.query import TextQuery
 from dulang.restaurants.search.schemas import FilterParameters
+from dulang.restaurants.search.tsquery import (
+    Operand,
+    format_tsquery,
+    get_indexed_terms,
+    has_only_whole_terms,
+    match_terms,
+)
 from dulang.restaurants.text import get_cuisine_term
 
 Condition = ColumnElement[bool]
@@ -60,12 +67,12 @@ def combine_as_row_filter(conditions: Conditions) -> Condition:
     return func.coalesce(and_(true(), *conditions), false())
 
 
-def match_terms(column: Any, parameter_name: str) -> Condition:
-    query = select(cast(bindparam(parameter_name, type_=Text), TSQUERY)).scalar_subquery()
-    condition: Condition = column.bool_op("@@")(query)
-    return condition
+def _select_partition_key(parameter_name: str) -> ColumnElement[Any]:
+    country, halal_type = (bindparam(name, type_=Text) for name in ("country", parameter_name))
+    return select(func.get_partition_key(country, halal_type)).scalar_subquery()
 
 
+COUNTRY = bind_parameter("country", Text())
 NOW = bind_parameter("now", DateTime(timezone=True))
 SOUTH, WEST, NORTH, EAST = (
     bind_parameter(name, Double()) for name in ("south", "west", "north", "east")
@@ -75,11 +82,11 @@ _max_chord = bind_parameter("max_chord", Double())
 DISTANCE = Restaurant.position.op("<->", return_type=Double)(_origin)
 
 _local_seconds = func.date_part(literal_column("'epoch'"), func.timezone(Restaurant.timezone, NOW))
-_local_minutes = cast(func.floor(_local_seconds / 60), BigInteger)
+_local_minutes = cast(func.floor(_local_seconds), BigInteger) // 60
 _minute_of_week = cast((_local_minutes + EPOCH_MINUTE_OF_WEEK) % MINUTES_PER_WEEK, Integer)
 
 IS_LISTED = ~Restaurant.is_archived
-IS_IN_COUNTRY = Restaurant.country == bind_parameter("country", Text())
+IS_IN_COUNTRY = Restaurant.country == COUNTRY
 HAS_TERMS = match_terms(Restaurant.search_terms, "search_terms")
 IS_CERTIFIED = Restaurant.certified_until > NOW
 IS_MUSLIM_FRIENDLY = Restaurant.halal_type == HalalType.MUSLIM_FRIENDLY
@@ -90,14 +97,20 @@ IS_IN_LAT_RANGE = Restaurant.lat.between(SOUTH, NORTH)
 IS_IN_LNG_RANGE = Restaurant.lng.between(WEST, EAST)
 IS_IN_WRAPPED_LNG_RANGE = or_(Restaurant.lng >= WEST, Restaurant.lng <= EAST)
 
-# These follow from HAS_TERMS and IS_IN_RADIUS, in the form that the position index can check.
+# This follows from IS_IN_COUNTRY and HAS_TERMS, in the form that the GIN index can check.
+HAS_COUNTRY_TERMS = match_terms(get_indexed_terms(Restaurant.search_terms), "country_terms")
+# These follow from the others, in the form that the position index can check.
+IS_IN_PARTITION = func.get_partition_key(Restaurant.country, Restaurant.halal_type).between(
+    _select_partition_key("first_halal_type"), _select_partition_key("last_halal_type")
+)
 HAS_WHOLE_TERMS = match_terms(func.strip(Restaurant.search_terms), "whole_terms")
 IS_IN_RADIUS_CUBE = Restaurant.position.bool_op("<@")(
     select(func.cube_enlarge(_origin, _max_chord, literal_column("3"))).scalar_subquery()
 )
 
 BASE_CONDITIONS: Conditions = (IS_LISTED, IS_IN_COUNTRY)
-POSITION_CONDITIONS = {*BASE_CONDITIONS, HAS_WHOLE_TERMS, IS_IN_RADIUS_CUBE}
+TEXT_CONDITIONS = {*BASE_CONDITIONS, HAS_TERMS, IS_IN_PARTITION, HAS_WHOLE_TERMS}
+POSITION_CONDITIONS = {IS_LISTED, IS_IN_PARTITION, HAS_WHOLE_TERMS, IS_IN_RADIUS_CUBE}
 
 
 @dataclass(frozen=True)
@@ -105,8 +118,9 @@ class SearchFilter:
     """The filters of one search in one country."""
 
     conditions: Conditions
-    # Those of `conditions` that choose the index from which all matches are read.
+    # They follow from `conditions`, and choose the index from which all matches are read.
     index_conditions: Conditions
+    operands: list[Operand]
     values: dict[str, Any]
 
 
@@ -115,18 +129,22 @@ def build_filter(
 ) -> SearchFilter:
     conditions = list(BASE_CONDITIONS)
     values: dict[str, Any] = {"country": country, "now": now}
-    operands = _format_operands(parameters, query)
-    whole_operands = [operand for operand in operands if not operand.endswith(":*")]
+    operands = _get_operands(parameters, query)
+    whole_operands = list(filter(has_only_whole_terms, operands))
 
+    index_conditions = BASE_CONDITIONS
     if location := parameters.location:
+        conditions.append(IS_IN_PARTITION)
         values["origin"] = get_unit_vector(location)
+        values["first_halal_type"] = parameters.halal_type or HalalType.CERTIFIED
+        values["last_halal_type"] = parameters.halal_type or HalalType.MUSLIM_FRIENDLY
         if whole_operands:
             conditions.append(HAS_WHOLE_TERMS)
-            values["whole_terms"] = "&".join(whole_operands)
-    if parameters.radius:
-        conditions.append(IS_IN_RADIUS_CUBE)
-        values["max_chord"] = convert_km_to_chord(parameters.radius)
-    index_conditions = tuple(conditions)
+            values["whole_terms"] = format_tsquery(whole_operands)
+        if parameters.radius:
+            conditions.append(IS_IN_RADIUS_CUBE)
+            values["max_chord"] = convert_km_to_chord(parameters.radius)
+        index_conditions = tuple(item for item in conditions if item in POSITION_CONDITIONS)
     is_index_selective = location is not None and whole_operands == operands
 
     if viewport := parameters.viewport:
@@ -138,9 +156,10 @@ def build_filter(
         is_index_selective = viewport.north - viewport.south <= MAX_SMALL_AREA_DEGREES
     if operands:
         conditions.append(HAS_TERMS)
-        values["search_terms"] = "&".join(operands)
+        values["search_terms"] = format_tsquery(operands)
+        values["country_terms"] = format_tsquery(operands, country=country)
         if query.is_rare or not is_index_selective:
-            index_conditions = (IS_IN_COUNTRY, HAS_TERMS)
+            index_conditions = (HAS_COUNTRY_TERMS,)
     if parameters.accepts_pre_orders:
         conditions.append(ACCEPTS_PRE_ORDERS)
         index_conditions = (IS_IN_COUNTRY, ACCEPTS_PRE_ORDERS)
@@ -151,7 +170,7 @@ def build_filter(
         conditions.append(IS_IN_RADIUS)
     if parameters.open_now:
         conditions.append(IS_OPEN)
-    return SearchFilter(tuple(conditions), index_conditions, values)
+    return SearchFilter(tuple(conditions), index_conditions, operands, values)
 
 
 def combine_for_lookup(conditions: Conditions, index_conditions: Conditions) -> Condition:
@@ -160,6 +179,6 @@ def combine_for_lookup(conditions: Conditions, index_conditions: Conditions) -> 
     return and_(*index_conditions, combine_as_row_filter(row_conditions))
 
 
-def _format_operands(parameters: FilterParameters, query: TextQuery) -> list[str]:
-    operands = (query.format_operands() or [UNMATCHABLE_TERM]) if parameters.q else []
-    return [*operands, get_cuisine_term(parameters.cuisine)] if parameters.cuisine else operands
+def _get_operands(parameters: FilterParameters, query: TextQuery) -> list[Operand]:
+    operands = (query.get_operands() or [[UNMATCHABLE_TERM]]) if parameters.q else []
+    return [*operands, [get_cuisine_term(parameters.cuisine)]] if parameters.cuisine else operands

@@ -3,7 +3,6 @@
 from datetime import datetime
 from functools import reduce
 
-from sqlalchemy import Executable
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dulang.restaurants.certificates import get_halal_status
@@ -17,11 +16,12 @@ from dulang.restaurants.search.clusters import (
 )
 from dulang.restaurants.search.filters import SearchFilter
 from dulang.restaurants.search.map_statements import (
-    SUMMARY_STATEMENT,
+    TREE_TERM_STATEMENT,
     build_grid_statement,
     build_pin_statement,
+    build_tree_statement,
 )
-from dulang.restaurants.search.models import MAP_CELL_SIZE
+from dulang.restaurants.search.models import ALL_RESTAURANTS_TERM
 from dulang.restaurants.search.query import parse_query
 from dulang.restaurants.search.schemas import (
     Bounds,
@@ -31,13 +31,11 @@ from dulang.restaurants.search.schemas import (
     MapPin,
     MapResponse,
 )
+from dulang.restaurants.search.tsquery import format_tsquery
 
 WORLD_CELL_SIZE = 256.0
 WORLD_BOUNDS = {"south": -90, "west": -180, "north": 90, "east": 180}
-UNFILTERED_CONDITIONS = {
-    filters.BASE_CONDITIONS,
-    (*filters.BASE_CONDITIONS, filters.IS_IN_LAT_RANGE, filters.IS_IN_LNG_RANGE),
-}
+TREE_CONDITIONS = {*filters.TEXT_CONDITIONS, filters.IS_IN_LAT_RANGE, filters.IS_IN_LNG_RANGE}
 
 
 async def get_markers(
@@ -77,16 +75,34 @@ async def _fetch_groups(
 ) -> list[Group]:
     groups: list[Group] = []
     for search_filter in search_filters:
-        statement: Executable = build_grid_statement(
-            search_filter.conditions, search_filter.index_conditions
-        )
-        if cell_size >= MAP_CELL_SIZE and search_filter.conditions in UNFILTERED_CONDITIONS:
-            statement = SUMMARY_STATEMENT
-        rows = await connection.execute(
-            statement, WORLD_BOUNDS | search_filter.values | {"cell_size": cell_size}
-        )
-        groups += map(Group._make, rows)
+        values = WORLD_BOUNDS | search_filter.values | {"cell_size": cell_size}
+        if term := await _find_tree_term(connection, search_filter):
+            remainder_terms = _format_remainder_terms(search_filter, term)
+            statement = build_tree_statement(search_filter.conditions if remainder_terms else None)
+            values |= {"tree_term": term, "country_terms": remainder_terms}
+        else:
+            statement = build_grid_statement(
+                search_filter.conditions, search_filter.index_conditions
+            )
+        groups += map(Group._make, await connection.execute(statement, values))
     return groups
+
+
+async def _find_tree_term(connection: AsyncConnection, search_filter: SearchFilter) -> str | None:
+    """Return the most frequent term that has map cells and whose restaurants all match."""
+    if len(search_filter.operands) > 1 or not TREE_CONDITIONS.issuperset(search_filter.conditions):
+        return None
+    if not search_filter.operands:
+        return ALL_RESTAURANTS_TERM
+    values = search_filter.values | {"terms": search_filter.operands[0]}
+    return await connection.scalar(TREE_TERM_STATEMENT, values)
+
+
+def _format_remainder_terms(search_filter: SearchFilter, tree_term: str) -> str | None:
+    """Return a tsquery for the matches that lack `tree_term`, such as "nasir" beside "nasi"."""
+    terms = [term for operand in search_filter.operands for term in operand if term != tree_term]
+    country = search_filter.values["country"]
+    return f"{format_tsquery([terms], country=country)}&!{country}{tree_term}" if terms else None
 
 
 async def _fetch_pins(
@@ -95,13 +111,14 @@ async def _fetch_pins(
     groups: list[Group],
     now: datetime,
 ) -> list[MapPin]:
-    edges = {
-        f"{edge}_edges": [getattr(group, edge) for group in groups] for edge in Bounds.model_fields
+    positions = {
+        "pin_lats": [group.south for group in groups],
+        "pin_lngs": [group.west for group in groups],
     }
     pins: list[MapPin] = []
     for search_filter in search_filters:
         statement = build_pin_statement(search_filter.conditions)
-        for row in await connection.execute(statement, search_filter.values | edges):
+        for row in await connection.execute(statement, search_filter.values | positions):
             halal_status = get_halal_status(row.halal_type, row.cert_expires_at, now)
             pins.append(MapPin(halal_status=halal_status, **row._asdict()))
     return pins

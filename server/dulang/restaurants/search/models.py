@@ -4,21 +4,22 @@ import uuid
 from datetime import datetime
 from typing import Annotated
 
-from sqlalchemy import BigInteger, Identity, Index, Text, text
+from sqlalchemy import BigInteger, Double, Identity, Index, Integer, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dulang.core.database import Base
 
-# In degrees, about 430 m. The trigger function uses the same value.
-MAP_CELL_SIZE = 1 / 256
+# The SQL function update_map_cells uses the same values.
+ALL_RESTAURANTS_TERM = "*"
+ROOT_CELL_ID = 0
 
 # In the C collation a prefix is a contiguous index range, and SQL sorts as Python does.
 TextKey = Annotated[str, mapped_column(Text(collation="C"), primary_key=True)]
 
 
 class NamePosting(Base):
-    """One term of one restaurant's names.
+    """One term of one restaurant's names, other than a whole name.
 
     The primary key lists a bucket's restaurants in name order, so the first page for a frequent
     word or prefix needs no sort. The trailing key columns are compared inside the index.
@@ -27,7 +28,7 @@ class NamePosting(Base):
     __tablename__ = "name_postings"
 
     country: Mapped[TextKey]
-    # The SQL function get_posting_bucket: a word's first two characters, or a whole exact name.
+    # The term's first two characters.
     bucket: Mapped[TextKey]
     sort_name: Mapped[TextKey]
     restaurant_id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
@@ -39,27 +40,42 @@ class TermCount(Base):
     """How many restaurants have a term in any field, and in a name."""
 
     __tablename__ = "term_counts"
-    __table_args__ = (Index("ix_term_counts_suffix", "country", text('"right"(term, 2)')),)
+    __table_args__ = (
+        Index("ix_term_counts_suffix", "country", text('"right"(term, 2)')),
+        Index(None, "country", "term", postgresql_where=text("has_map_cells")),
+    )
 
     country: Mapped[TextKey]
     term: Mapped[TextKey]
     restaurant_count: Mapped[int]
     name_count: Mapped[int]
+    # Set when restaurant_count first exceeds 1,000, and never cleared.
+    has_map_cells: Mapped[bool]
 
 
 class MapCell(Base):
-    """The restaurants in one square of MAP_CELL_SIZE. A removal does not shrink the bounds."""
+    """The restaurants that have a term, in one square.
+
+    The squares of a term form a tree. Each has up to 64 children, and a leaf is about 215 m wide.
+    """
 
     __tablename__ = "map_cells"
 
     country: Mapped[TextKey]
-    lat_index: Mapped[int] = mapped_column(primary_key=True)
-    lng_index: Mapped[int] = mapped_column(primary_key=True)
+    term: Mapped[TextKey]
+    parent_id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     restaurant_count: Mapped[int]
+    lat_sum: Mapped[float]
+    lng_sum: Mapped[float]
     south: Mapped[float]
     west: Mapped[float]
     north: Mapped[float]
     east: Mapped[float]
+    # A leaf's distinct positions, and the number of restaurants at each.
+    point_lats: Mapped[list[float] | None] = mapped_column(ARRAY(Double))
+    point_lngs: Mapped[list[float] | None] = mapped_column(ARRAY(Double))
+    point_counts: Mapped[list[int] | None] = mapped_column(ARRAY(Integer))
 
 
 class CuisineCount(Base):

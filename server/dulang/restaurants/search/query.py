@@ -17,12 +17,13 @@ from sqlalchemy import (
     select,
     true,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dulang.core.countries import Country
 from dulang.restaurants.search.models import TermCount
-from dulang.restaurants.text import format_prefix_query, get_all_query_terms, split_words
+from dulang.restaurants.search.tsquery import Operand, get_prefix_operand
+from dulang.restaurants.text import get_all_query_terms, split_words
 
 MIN_LENGTH_FOR_ONE_TYPO = 4
 MIN_LENGTH_FOR_TWO_TYPOS = 7
@@ -56,17 +57,12 @@ class TextQuery:
         """Whether the matches are so few that reading all of them is the fastest plan."""
         return any(item.max_match_count <= MAX_RARE_MATCH_COUNT for item in self.frequencies)
 
-    def format_operands(self) -> list[str]:
-        """Return a tsquery for each term, with its completions spelled out where possible.
+    def get_operands(self) -> list[Operand]:
+        """Return an operand for each term, with its completions spelled out where possible.
 
         GIN and GiST skip through whole terms, but not through prefixes.
         """
-        return [
-            f"({'|'.join(item.completions)})"
-            if item.completions
-            else format_prefix_query([item.term])
-            for item in self.frequencies
-        ]
+        return [item.completions or get_prefix_operand(item.term) for item in self.frequencies]
 
 
 def _has_prefix(prefix: ColumnElement[Any]) -> ColumnElement[bool]:
@@ -89,7 +85,14 @@ _counts = (
         func.coalesce(func.sum(TermCount.name_count), 0),
         func.coalesce(func.max(TermCount.restaurant_count), 0),
         func.coalesce(func.sum(TermCount.restaurant_count), 0),
-        case((func.count() <= MAX_COMPLETION_COUNT, func.array_agg(TermCount.term))),
+        case(
+            (
+                func.count() <= MAX_COMPLETION_COUNT,
+                func.array_agg(
+                    aggregate_order_by(TermCount.term, TermCount.restaurant_count.desc())
+                ),
+            )
+        ),
     )
     .where(_has_prefix(_query_term.c.term))
     .lateral()

@@ -1,7 +1,7 @@
 """Fetches one page of restaurants, in distance or relevance order."""
 
 import uuid
-from collections.abc import Iterator
+from collections.abc import Iterable
 from datetime import datetime
 from typing import Any, NamedTuple
 
@@ -12,29 +12,24 @@ from dulang.core.pagination import decode_cursor, encode_cursor
 from dulang.restaurants.models import HalalType
 from dulang.restaurants.schemas import RestaurantResponse
 from dulang.restaurants.search import statements
-from dulang.restaurants.search.filters import (
-    BASE_CONDITIONS,
-    HAS_TERMS,
-    HAS_WHOLE_TERMS,
-    SearchFilter,
-    build_filter,
-)
+from dulang.restaurants.search.filters import TEXT_CONDITIONS, SearchFilter, build_filter
 from dulang.restaurants.search.geometry import convert_chord_to_km
-from dulang.restaurants.search.query import LAST_CHARACTER, TextQuery, parse_query
+from dulang.restaurants.search.query import TextQuery, parse_query
 from dulang.restaurants.search.schemas import RestaurantPage, RestaurantSearchParameters
 from dulang.restaurants.search.statements import Ordering, Tier, get_rank
-from dulang.restaurants.text import (
-    format_prefix_query,
-    get_all_query_terms,
-    get_exact_name_term,
+from dulang.restaurants.search.tiers import (
+    TermRange,
+    TierPlan,
+    get_tier_values,
+    iterate_tier_plans,
 )
+from dulang.restaurants.search.tsquery import format_tsquery
 
 MAX_COUNT = 200
 # Beyond this many of the nearest candidates, the matches are probably in another area.
 MAX_NEAREST_SCAN_COUNT = 2000
 
 ResultRow = Row[*tuple[Any, ...]]
-TermRange = tuple[str, str]
 
 
 class SortKey(NamedTuple):
@@ -46,7 +41,6 @@ class SortKey(NamedTuple):
 FIRST_KEY = SortKey(-1)
 # A cursor is a SortKey, and whether its page found more than MAX_COUNT matches.
 CURSOR_TYPES = (float, str, uuid.UUID, bool)
-TEXT_ONLY_CONDITIONS = {*BASE_CONDITIONS, HAS_TERMS, HAS_WHOLE_TERMS}
 
 
 async def search_restaurants(
@@ -97,9 +91,10 @@ class _CountrySearch:
         self._query = query
         self._conditions = search_filter.conditions
         self._index_conditions = search_filter.index_conditions
-        self._values = search_filter.values | _get_tier_values(query.words) | last_key._asdict()
+        self._values = search_filter.values | get_tier_values(query.words) | last_key._asdict()
         self._last_key = last_key
         self._parameters = parameters
+        self._sorted_tiers: dict[Tier, tuple[list[ResultRow], int]] = {}
         # One extra row shows whether there is a next page.
         self._limit = parameters.limit + 1
         self._ordering = Ordering.RELEVANCE if query.words else Ordering.NAME
@@ -110,22 +105,26 @@ class _CountrySearch:
         """Return the rows after the cursor, and a match count that is exact up to MAX_COUNT."""
         if self._query.is_rare:
             return await self._sort_matches()
-        if self._parameters.country is None or not (was_capped or self._is_one_frequent_term()):
+        if self._parameters.country is None or not (was_capped or await self._is_text_frequent()):
             rows, match_count = await self._sort_matches(MAX_COUNT)
             if match_count <= MAX_COUNT or len(rows) == self._limit:
                 return rows, match_count
         if self._ordering is Ordering.DISTANCE:
             return await self._scan_nearest(), MAX_COUNT + 1
-        return await self._scan_ranks(), MAX_COUNT + 1
+        return await self._fetch_tiers(), MAX_COUNT + 1
 
-    def _is_one_frequent_term(self) -> bool:
-        """Whether the stored frequency alone shows that the count exceeds MAX_COUNT."""
-        return (
-            not self._parameters.cuisine
-            and TEXT_ONLY_CONDITIONS.issuperset(self._conditions)
-            and len(self._query.frequencies) == 1
-            and self._query.frequencies[0].min_match_count > MAX_COUNT
-        )
+    async def _is_text_frequent(self) -> bool:
+        """Whether the stored frequency, or a tier that the page needs, exceeds MAX_COUNT."""
+        if self._parameters.cuisine or not TEXT_CONDITIONS.issuperset(self._conditions):
+            return False
+        if len(self._query.frequencies) == 1:
+            return self._query.frequencies[0].min_match_count > MAX_COUNT
+        if self._ordering is Ordering.RELEVANCE:
+            for plan in iterate_tier_plans(self._query):
+                if plan.tier is Tier.NAME_WORDS:
+                    _, match_count = await self._sort_tier(plan)
+                    return match_count > MAX_COUNT
+        return False
 
     async def _sort_matches(
         self, max_match_count: int | None = None
@@ -133,8 +132,7 @@ class _CountrySearch:
         statement = statements.build_sorting_statement(
             self._conditions, self._index_conditions, self._ordering, self._limit, max_match_count
         )
-        rows = (await self._connection.execute(statement, self._values)).all()
-        return [row for row in rows if row.id is not None], rows[0].match_count
+        return _split_match_count(await self._connection.execute(statement, self._values))
 
     async def _scan_nearest(self) -> list[ResultRow]:
         statement = statements.build_nearest_statement(
@@ -145,14 +143,42 @@ class _CountrySearch:
             rows, _ = await self._sort_matches()
         return rows
 
-    async def _scan_ranks(self) -> list[ResultRow]:
+    async def _fetch_tiers(self) -> list[ResultRow]:
         rows: list[ResultRow] = []
-        for tier, term_range in _iterate_tiers(self._query):
-            for is_certified in self._get_certificate_states():
-                rank = get_rank(tier, is_certified=is_certified)
-                if rank >= self._last_key.last_score and len(rows) < self._limit:
-                    rows += await self._scan_rank(rank, term_range, is_certified)
+        for plan in iterate_tier_plans(self._query):
+            is_after_cursor = get_rank(plan.tier, is_certified=False) >= self._last_key.last_score
+            if is_after_cursor and len(rows) < self._limit:
+                rows += await self._fetch_tier(plan, row_count=self._limit - len(rows))
         return rows
+
+    async def _fetch_tier(self, plan: TierPlan, *, row_count: int) -> list[ResultRow]:
+        """Return the tier's first `row_count` or more rows after the cursor."""
+        if plan.can_be_small:
+            rows, match_count = await self._sort_tier(plan)
+            if plan.max_sort_count is None or match_count <= plan.max_sort_count:
+                return rows
+        rows = []
+        for is_certified in self._get_certificate_states():
+            rank = get_rank(plan.tier, is_certified=is_certified)
+            if rank >= self._last_key.last_score and len(rows) < row_count:
+                rows += await self._scan_rank(rank, plan.term_range, is_certified)
+        return rows
+
+    async def _sort_tier(self, plan: TierPlan) -> tuple[list[ResultRow], int]:
+        if plan.tier in self._sorted_tiers:
+            return self._sorted_tiers[plan.tier]
+        statement = statements.build_sorting_statement(
+            (*self._conditions, statements.IS_IN_TIER),
+            (statements.HAS_TIER_TERMS,),
+            self._ordering,
+            self._limit,
+            plan.max_sort_count,
+        )
+        tier_terms = format_tsquery(plan.name_operands, country=self._values["country"])
+        values = self._values | {"tier": plan.tier, "tier_terms": tier_terms}
+        result = _split_match_count(await self._connection.execute(statement, values))
+        self._sorted_tiers[plan.tier] = result
+        return result
 
     async def _scan_rank(
         self, rank: int, term_range: TermRange | None, is_certified: bool
@@ -174,33 +200,9 @@ class _CountrySearch:
         return [halal_type is HalalType.CERTIFIED] if halal_type else [True, False]
 
 
-def _iterate_tiers(query: TextQuery) -> Iterator[tuple[Tier, TermRange | None]]:
-    """Yield each tier that can have matches, with the rarest name terms that cover it, if any."""
-    if query.words:
-        rarest = min(query.frequencies, key=lambda frequency: frequency.name_word_count)
-        if rarest.name_word_count:
-            exact_name = get_exact_name_term(query.words)
-            yield Tier.EXACT_NAME, (exact_name, exact_name)
-            yield Tier.NAME_WORDS, (rarest.term, rarest.term)
-
-        rarest = min(query.frequencies, key=lambda frequency: frequency.name_prefix_sum)
-        has_longer_words = any(
-            frequency.name_prefix_sum > frequency.name_word_count for frequency in query.frequencies
-        )
-        if rarest.name_prefix_sum and has_longer_words:
-            # The words that start with a single letter are spread over many buckets.
-            term_range = (rarest.term, rarest.term + LAST_CHARACTER)
-            yield Tier.NAME_PREFIXES, term_range if len(rarest.term) > 1 else None
-    yield Tier.OTHER_FIELDS, None
-
-
-def _get_tier_values(words: list[str]) -> dict[str, str]:
-    terms = get_all_query_terms(words)
-    return {
-        "exact_name": "&".join([get_exact_name_term(words), *terms]),
-        "name_words": "&".join(terms),
-        "name_prefixes": format_prefix_query(words),
-    }
+def _split_match_count(result: Iterable[ResultRow]) -> tuple[list[ResultRow], int]:
+    rows = list(result)
+    return [row for row in rows if row.id is not None], rows[0].match_count
 
 
 def _get_sort_key(row: ResultRow) -> SortKey:

@@ -28,9 +28,9 @@ from dulang.restaurants.search.filters import (
     Conditions,
     bind_parameter,
     combine_as_row_filter,
-    match_terms,
 )
 from dulang.restaurants.search.models import NamePosting
+from dulang.restaurants.search.tsquery import get_indexed_terms, match_terms
 
 STATEMENT_CACHE_SIZE = 256
 # The leading fields of every result row.
@@ -73,6 +73,9 @@ TIER = case(
     (match_terms(Restaurant.name_terms, "name_prefixes"), _inline(Tier.NAME_PREFIXES)),
     else_=_inline(Tier.OTHER_FIELDS),
 )
+IS_IN_TIER = bind_parameter("tier", Integer()) == TIER
+# Selects the candidates of a tier from the GIN index.
+HAS_TIER_TERMS = match_terms(get_indexed_terms(Restaurant.name_terms), "tier_terms")
 _certificate_rank = case((filters.IS_CERTIFIED, _inline(0)), else_=_inline(1))
 
 # Every order is (score, sort_name, id), where the score is a distance or a rank.
@@ -103,12 +106,11 @@ def build_sorting_statement(
     lookup = select(SCORES[ordering].label("score"), Restaurant.sort_name, Restaurant.id).where(
         filters.combine_for_lookup(conditions, index_conditions)
     )
-    has_sorted_index = filters.POSITION_CONDITIONS.issuperset(index_conditions)
-    is_nearest_first = has_sorted_index and ordering is Ordering.DISTANCE
+    is_nearest_first = filters.IS_IN_PARTITION in set(index_conditions)
     if max_match_count:
         if is_nearest_first:
             lookup = lookup.order_by(filters.DISTANCE)
-        elif has_sorted_index:
+        elif set(index_conditions) == set(filters.BASE_CONDITIONS):
             # Selects the name index. A table scan is slow for a country with few restaurants.
             lookup = lookup.order_by(Restaurant.sort_name)
         lookup = lookup.fetch(_hide_limit(max_match_count + 1), with_ties=is_nearest_first)
@@ -187,8 +189,8 @@ def build_posting_scan_statement(
         select(*sort_key)
         .distinct()
         .where(
-            NamePosting.country == bind_parameter("country", Text()),
-            NamePosting.bucket == func.get_posting_bucket(first_term),
+            NamePosting.country == filters.COUNTRY,
+            NamePosting.bucket == func.left(first_term, _inline(2)),
             NamePosting.term.between(first_term, bind_parameter("last_term", Text())),
             tuple_(*sort_key) > tuple_(LAST_NAME, LAST_ID),
             _match_certificate(NamePosting.certified_until, is_certified),
