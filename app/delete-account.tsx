@@ -1,12 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { MutationDialog } from '@/components/app/MutationDialog';
 import { QueryBoundary } from '@/components/app/QueryBoundary';
 import { SignInGate } from '@/components/app/SignInGate';
 import { Banner, Button, ListGroup, ListRow, Screen } from '@/components/ui';
-import { useDeleteAccount, useDeletionPreview } from '@/hooks/useAccountDeletion';
+import { useDeleteAccount, useDeletionPreview } from '@/hooks/useAccount';
 import type { DeletionPreview } from '@/services/account';
-import { selectSessionOwner, useSessionStore } from '@/stores/sessionStore';
+import { useSessionStore } from '@/stores/sessionStore';
 
 const TITLE = 'Delete account';
 
@@ -52,7 +53,6 @@ function AccountDeletion(): ReactElement {
   const preview = useDeletionPreview();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const deleteAccount = useDeleteAccount();
-  const user = useSessionStore(selectSessionOwner);
   const isAllowed = preview.data?.notices.every((notice) => !notice.isBlocking);
 
   return (
@@ -79,7 +79,7 @@ function AccountDeletion(): ReactElement {
         cancelLabel="Keep account"
         destructive
         mutation={deleteAccount}
-        onConfirm={() => user && deleteAccount.mutate(user)}
+        onConfirm={() => deleteAccount.mutate()}
         onCancel={() => setIsDialogVisible(false)}
       />
     </Screen>
@@ -87,6 +87,12 @@ function AccountDeletion(): ReactElement {
 }
 
 export default function DeleteAccountRoute(): ReactElement {
+  const isDeleted = useSessionStore((state) => state.deletedUserId !== null);
+
+  useEffect(() => {
+    if (isDeleted) router.dismissTo('/account');
+  }, [isDeleted]);
+
   return (
     <SignInGate title={TITLE}>
       <AccountDeletion />

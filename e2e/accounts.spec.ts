@@ -58,9 +58,8 @@ test("a deleted account's address signs up as a new user", async ({
   await expect(page.getByText('What should we call you?')).toBeVisible();
 });
 
-test('a deletion whose response is lost is still confirmed', async ({ page }) => {
-  await page.goto('/sign-in');
-  await signUpOnScreen(page);
+test('a deletion whose response is lost is still confirmed', async ({ page, signIn }) => {
+  await signIn();
   await page.route('**/me', async (route) => {
     if (route.request().method() !== 'DELETE') return route.fallback();
     await route.fetch();
@@ -69,6 +68,15 @@ test('a deletion whose response is lost is still confirmed', async ({ page }) =>
   await page.goto('/delete-account');
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sign in or sign up' })).toBeVisible();
+});
+
+test('a deletion on another device is reported at the next start', async ({ page, signIn }) => {
+  const { api } = await signIn();
+  await api.DELETE('/me');
+  await page.goto('/account');
 
   await expect(page.getByText('Your account was deleted')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Sign in or sign up' })).toBeVisible();

@@ -14,6 +14,8 @@ export interface SessionState {
   user: User | null;
   /** The user whose token the server refused. Their open forms are kept until the next sign-in. */
   expiredUser: User | null;
+  /** The user whose account the server reported as deleted, until the next sign-in. */
+  deletedUserId: string | null;
   startSession: (session: Session) => void;
   /** Stores a newer profile. It is ignored unless that user is still signed in. */
   updateUser: (user: User) => void;
@@ -21,19 +23,26 @@ export interface SessionState {
   endSession: () => void;
   /** Handles a 401 for `token`. A late response to an earlier session is ignored. */
   expireSession: (token: string) => void;
+  /** Signs out because the account of `userId` is deleted. Ignored unless they own the session. */
+  endDeletedSession: (userId: string) => void;
 }
 
 export const useSessionStore = create<SessionState>()((set, get) => ({
   token: null,
   user: null,
   expiredUser: null,
-  startSession: ({ token, user }) => set({ token, user, expiredUser: null }),
+  deletedUserId: null,
+  startSession: ({ token, user }) => set({ token, user, expiredUser: null, deletedUserId: null }),
   updateUser: (user) => {
     if (user.id === get().user?.id) set({ user });
   },
   endSession: () => set({ token: null, user: null, expiredUser: null }),
   expireSession: (token) => {
     if (token === get().token) set({ token: null, user: null, expiredUser: get().user });
+  },
+  endDeletedSession: (userId) => {
+    if (userId !== selectSessionOwner(get())?.id) return;
+    set({ token: null, user: null, expiredUser: null, deletedUserId: userId });
   },
 }));
 

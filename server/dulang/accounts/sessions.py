@@ -1,4 +1,4 @@
-"""Session tokens: a signed JWT that names a row of user_sessions."""
+"""Session tokens: a signed JWT that names a row of user_sessions (`jti`) and its user (`sub`)."""
 
 import uuid
 from datetime import datetime, timedelta
@@ -19,7 +19,8 @@ TOKEN_ALGORITHM = "HS256"
 def create_token(session: AsyncSession, *, user: User, secret_key: SecretStr, now: datetime) -> str:
     user_session = UserSession(id=uuid.uuid4(), user_id=user.id, expires_at=now + SESSION_LIFETIME)
     session.add(user_session)
-    return jwt.encode({"jti": str(user_session.id)}, secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    claims = {"jti": str(user_session.id), "sub": str(user.id)}
+    return jwt.encode(claims, secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 async def authenticate_token(
@@ -36,9 +37,16 @@ async def authenticate_token(
         .where(UserSession.id == uuid.UUID(claims["jti"]), UserSession.expires_at > now)
         .options(joinedload(UserSession.user, innerjoin=True))
     )
-    if user_session is None:
-        raise _build_session_error("session is expired or revoked")
-    return user_session
+    if user_session is not None:
+        return user_session
+    # Tokens issued by earlier versions have no `sub` claim.
+    if "sub" in claims and await session.get(User, uuid.UUID(claims["sub"])) is None:
+        raise UnauthorizedError(
+            code="account_deleted",
+            message="Your account was deleted.",
+            detail=f"no user with id={claims['sub']}",
+        )
+    raise _build_session_error("session is expired or revoked")
 
 
 def _build_session_error(detail: str) -> UnauthorizedError:

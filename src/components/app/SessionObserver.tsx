@@ -2,10 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useDeletionRecovery } from '@/hooks/useAccountDeletion';
+import { useDeletedAccountCleanup } from '@/hooks/useDeletedAccountCleanup';
 import { clearUserQueries, CURRENT_USER_QUERY_KEY, queryClient } from '@/services/api/queryClient';
 import { fetchCurrentUser } from '@/services/account';
-import { discardFailedRequest } from '@/services/accountDeletion';
 import {
   hasSessionOwnerLeft,
   useCurrentUser,
@@ -31,7 +30,7 @@ export function SessionObserver(): null {
   const userId = useCurrentUser()?.id;
 
   useEffect(() => useSessionStore.subscribe(handleSessionChange), []);
-  useDeletionRecovery();
+  useDeletedAccountCleanup();
 
   // Staff can change a role at any time, so this also runs whenever the app is resumed.
   useQuery({
@@ -40,7 +39,6 @@ export function SessionObserver(): null {
     queryFn: async ({ signal }) => {
       const user = await fetchCurrentUser(signal);
       useSessionStore.getState().updateUser(user);
-      discardFailedRequest(user);
       return user;
     },
   });

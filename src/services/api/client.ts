@@ -3,7 +3,7 @@ import createClient from 'openapi-fetch';
 import { resolveApiUrl } from '@/services/api/apiUrl';
 import { createApiError, NetworkError } from '@/services/api/errors';
 import type { paths } from '@/services/api/schema';
-import { useSessionStore } from '@/stores/sessionStore';
+import { useSessionStore, type Session } from '@/stores/sessionStore';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 // Five photos of 1.5 MB take two minutes at 500 kbit/s.
@@ -17,6 +17,10 @@ class ApiRequest extends Request {
     super(resolveApiUrl(String(path)), init);
     this.timeoutMs = init?.body instanceof FormData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
   }
+}
+
+function hasJsonBody({ headers }: Response): boolean {
+  return headers.get('Content-Type')?.includes('json') ?? false;
 }
 
 function rejectOnAbort(signal: AbortSignal): Promise<never> {
@@ -46,22 +50,30 @@ async function bufferBody(response: Response, signal: AbortSignal): Promise<Resp
   const { status, headers } = response;
   if (status === 204) return response;
   // React Native's Response would decode the bytes of a JSON body as Latin-1.
-  const isJson = headers.get('Content-Type')?.includes('json');
-  const pendingBody = isJson ? response.text() : readCompleteBytes(response);
+  const pendingBody = hasJsonBody(response) ? response.text() : readCompleteBytes(response);
   const body = await Promise.race([pendingBody, rejectOnAbort(signal)]);
   return new Response(body || null, { status, headers });
 }
 
+/** Rejects if the JSON is truncated, which keeps the token until a response gives the error code. */
+async function handleUnauthorized(response: Response, { token, user }: Session): Promise<void> {
+  const body: unknown = hasJsonBody(response) ? await response.clone().json() : null;
+  const { code } = createApiError(response.status, body);
+  if (code === 'account_deleted') useSessionStore.getState().endDeletedSession(user.id);
+  else useSessionStore.getState().expireSession(token);
+}
+
 async function sendRequest(request: Request): Promise<Response> {
-  const { token } = useSessionStore.getState();
+  const { token, user } = useSessionStore.getState();
   if (token) request.headers.set('Authorization', `Bearer ${token}`);
 
   const timeoutSignal = AbortSignal.timeout((request as ApiRequest).timeoutMs);
   try {
     const signal = AbortSignal.any([request.signal, timeoutSignal]);
-    const response = await fetch(request, { signal });
-    if (response.status === 401 && token) useSessionStore.getState().expireSession(token);
-    return await bufferBody(response, signal);
+    const response = await bufferBody(await fetch(request, { signal }), signal);
+    if (response.status === 401 && token && user)
+      await handleUnauthorized(response, { token, user });
+    return response;
   } catch (cause) {
     throw new NetworkError({ isTimeout: timeoutSignal.aborted, cause });
   }

@@ -143,6 +143,37 @@ test('a late 401 for an earlier session leaves the new session alone', async () 
   expect(useSessionStore.getState().token).toBe('second');
 });
 
+test("a late account_deleted leaves another user's session alone", async () => {
+  installFakeNetwork({
+    'GET /me': () => {
+      const otherUser = buildUser({ id: 'user-2' });
+      useSessionStore.getState().startSession({ token: 'second', user: otherUser });
+      return createErrorReply(401, 'Your account was deleted.', 'account_deleted');
+    },
+  });
+  startSession('first');
+
+  await expect(fetchProfile()).rejects.toMatchObject({ code: 'account_deleted' });
+  expect(useSessionStore.getState()).toMatchObject({ token: 'second', deletedUserId: null });
+});
+
+test('a 401 with a truncated body keeps the token', async () => {
+  const headers = { 'Content-Type': 'application/json' };
+  installFakeNetwork({ 'GET /me': new Response('{"code":"acc', { status: 401, headers }) });
+  startSession('secret');
+
+  await expect(fetchProfile()).rejects.toBeInstanceOf(NetworkError);
+  expect(useSessionStore.getState().token).toBe('secret');
+});
+
+test('a 401 without a JSON body expires the session', async () => {
+  installFakeNetwork({ 'GET /me': new Response('<h1>Unauthorized</h1>', { status: 401 }) });
+  startSession('secret');
+
+  await expect(fetchProfile()).rejects.toMatchObject({ status: 401 });
+  expect(useSessionStore.getState()).toMatchObject({ token: null, expiredUser: user });
+});
+
 test("a programming error's message is not shown to the user", () => {
   expect(getErrorMessage(new TypeError('x is undefined'))).not.toContain('undefined');
 });
