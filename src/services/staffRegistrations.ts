@@ -1,4 +1,4 @@
-import { api, unwrapResponse } from '@/services/api/client';
+import { api, FILE_TRANSFER_TIMEOUT_MS, unwrapResponse } from '@/services/api/client';
 import { createMultipartOptions } from '@/services/api/multipart';
 import type { Page, Schemas } from '@/services/api/types';
 
@@ -26,6 +26,7 @@ export function fetchFarmList(query: RegistrationFilter): Promise<ArrayBuffer> {
       parseAs: 'arrayBuffer',
       // Decompression removes Content-Length, by which the client detects a truncated file.
       headers: { 'Accept-Encoding': 'identity' },
+      timeoutMs: FILE_TRANSFER_TIMEOUT_MS,
     })
   );
 }

@@ -7,15 +7,16 @@ import { useSessionStore, type Session } from '@/stores/sessionStore';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 // Five photos of 1.5 MB take two minutes at 500 kbit/s.
-const UPLOAD_TIMEOUT_MS = 120_000;
+export const FILE_TRANSFER_TIMEOUT_MS = 120_000;
 
 /** Resolves the URL per request, because the entry point sets it after this module has loaded. */
 class ApiRequest extends Request {
   readonly timeoutMs: number;
 
-  constructor(path: RequestInfo | URL, init?: RequestInit) {
+  constructor(path: RequestInfo | URL, init?: RequestInit & { timeoutMs?: number }) {
     super(resolveApiUrl(String(path)), init);
-    this.timeoutMs = init?.body instanceof FormData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+    const isUpload = init?.body instanceof FormData;
+    this.timeoutMs = init?.timeoutMs ?? (isUpload ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS);
   }
 }
 
@@ -52,7 +53,9 @@ async function bufferBody(response: Response, signal: AbortSignal): Promise<Resp
   // React Native's Response would decode the bytes of a JSON body as Latin-1.
   const pendingBody = hasJsonBody(response) ? response.text() : readCompleteBytes(response);
   const body = await Promise.race([pendingBody, rejectOnAbort(signal)]);
-  return new Response(body || null, { status, headers });
+  // Other truncated JSON fails to parse, but openapi-fetch would return this as `undefined`.
+  if (body === '') throw new Error(`The JSON body of a response with status ${status} is empty`);
+  return new Response(body, { status, headers });
 }
 
 /** Rejects if the JSON is truncated, which keeps the token until a response gives the error code. */

@@ -75,6 +75,13 @@ test('a request times out when its response body never arrives', async () => {
   await expect(fetchProfile()).rejects.toMatchObject({ name: 'NetworkError', isTimeout: true });
 });
 
+test('a request fails when its JSON body is cut off before the first byte', async () => {
+  const headers = { 'Content-Type': 'application/json' };
+  installFakeNetwork({ 'GET /me': new Response('', { headers }) });
+
+  await expect(fetchProfile()).rejects.toBeInstanceOf(NetworkError);
+});
+
 describe('a file download', () => {
   const exportRoute = 'GET /staff/registrations/export';
   const filter = { q: '', serviceType: null, state: null };
@@ -83,6 +90,14 @@ describe('a file download', () => {
     const headers = { 'Content-Type': 'text/csv', 'Content-Length': String(contentLength) };
     return new Response(body, { headers });
   }
+
+  test('has a timeout of 120 seconds', async () => {
+    const createTimeout = jest.spyOn(AbortSignal, 'timeout');
+    installFakeNetwork({ [exportRoute]: createCsvReply('number', 6) });
+    await fetchFarmList(filter);
+
+    expect(createTimeout).toHaveBeenCalledWith(120_000);
+  });
 
   test('times out when its body stalls', async () => {
     jest.spyOn(AbortSignal, 'timeout').mockReturnValue(AbortSignal.timeout(20));
