@@ -152,8 +152,9 @@ def _walk_tree() -> CTE:
         .offset(literal_column("0"))
         .lateral()
     )
+    is_divided_branch = and_(~cells.c.is_part, cells.c.point_counts.is_(None))
     return cells.union_all(
-        select(children).join_from(cells, children, true()).where(~cells.c.is_part)
+        select(children).join_from(cells, children, true()).where(is_divided_branch)
     )
 
 
