@@ -67,9 +67,9 @@ def combine_as_row_filter(conditions: Conditions) -> Condition:
     return func.coalesce(and_(true(), *conditions), false())
 
 
-def _select_partition_key(parameter_name: str) -> ColumnElement[Any]:
-    country, halal_type = (bindparam(name, type_=Text) for name in ("country", parameter_name))
-    return select(func.get_partition_key(country, halal_type)).scalar_subquery()
+def _select_partition_key(halal_type: HalalType | ColumnElement[str]) -> ColumnElement[Any]:
+    key = func.get_partition_key(bindparam("country", type_=Text), halal_type)
+    return select(key).scalar_subquery()
 
 
 COUNTRY = bind_parameter("country", Text())
@@ -100,8 +100,10 @@ IS_IN_WRAPPED_LNG_RANGE = or_(Restaurant.lng >= WEST, Restaurant.lng <= EAST)
 # This follows from IS_IN_COUNTRY and HAS_TERMS, in the form that the GIN index can check.
 HAS_COUNTRY_TERMS = match_terms(get_indexed_terms(Restaurant.search_terms), "country_terms")
 # These follow from the others, in the form that the position index can check.
-IS_IN_PARTITION = func.get_partition_key(Restaurant.country, Restaurant.halal_type).between(
-    _select_partition_key("first_halal_type"), _select_partition_key("last_halal_type")
+_partition_key = func.get_partition_key(Restaurant.country, Restaurant.halal_type)
+IS_IN_TYPE_PARTITION = _partition_key == _select_partition_key(bindparam("halal_type", type_=Text))
+IS_IN_COUNTRY_PARTITIONS = _partition_key.between(
+    _select_partition_key(HalalType.CERTIFIED), _select_partition_key(HalalType.MUSLIM_FRIENDLY)
 )
 HAS_WHOLE_TERMS = match_terms(func.strip(Restaurant.search_terms), "whole_terms")
 IS_IN_RADIUS_CUBE = Restaurant.position.bool_op("<@")(
@@ -109,8 +111,14 @@ IS_IN_RADIUS_CUBE = Restaurant.position.bool_op("<@")(
 )
 
 BASE_CONDITIONS: Conditions = (IS_LISTED, IS_IN_COUNTRY)
-TEXT_CONDITIONS = {*BASE_CONDITIONS, HAS_TERMS, IS_IN_PARTITION, HAS_WHOLE_TERMS}
-POSITION_CONDITIONS = {IS_LISTED, IS_IN_PARTITION, HAS_WHOLE_TERMS, IS_IN_RADIUS_CUBE}
+TEXT_CONDITIONS = {*BASE_CONDITIONS, HAS_TERMS, IS_IN_COUNTRY_PARTITIONS, HAS_WHOLE_TERMS}
+POSITION_CONDITIONS = {
+    IS_LISTED,
+    IS_IN_TYPE_PARTITION,
+    IS_IN_COUNTRY_PARTITIONS,
+    HAS_WHOLE_TERMS,
+    IS_IN_RADIUS_CUBE,
+}
 
 
 @dataclass(frozen=True)
@@ -128,16 +136,15 @@ def build_filter(
     parameters: FilterParameters, *, query: TextQuery, country: Country, now: datetime
 ) -> SearchFilter:
     conditions = list(BASE_CONDITIONS)
-    values: dict[str, Any] = {"country": country, "now": now}
+    halal_type = parameters.halal_type
+    values: dict[str, Any] = {"country": country, "halal_type": halal_type, "now": now}
     operands = _get_operands(parameters, query)
     whole_operands = list(filter(has_only_whole_terms, operands))
 
     index_conditions = BASE_CONDITIONS
     if location := parameters.location:
-        conditions.append(IS_IN_PARTITION)
+        conditions.append(IS_IN_TYPE_PARTITION if halal_type else IS_IN_COUNTRY_PARTITIONS)
         values["origin"] = get_unit_vector(location)
-        values["first_halal_type"] = parameters.halal_type or HalalType.CERTIFIED
-        values["last_halal_type"] = parameters.halal_type or HalalType.MUSLIM_FRIENDLY
         if whole_operands:
             conditions.append(HAS_WHOLE_TERMS)
             values["whole_terms"] = format_tsquery(whole_operands)
@@ -163,8 +170,8 @@ def build_filter(
     if parameters.accepts_pre_orders:
         conditions.append(ACCEPTS_PRE_ORDERS)
         index_conditions = (IS_IN_COUNTRY, ACCEPTS_PRE_ORDERS)
-    if parameters.halal_type:
-        is_certified = parameters.halal_type is HalalType.CERTIFIED
+    if halal_type:
+        is_certified = halal_type is HalalType.CERTIFIED
         conditions.append(IS_CERTIFIED if is_certified else IS_MUSLIM_FRIENDLY)
     if parameters.radius:
         conditions.append(IS_IN_RADIUS)

@@ -106,7 +106,7 @@ def build_sorting_statement(
     lookup = select(SCORES[ordering].label("score"), Restaurant.sort_name, Restaurant.id).where(
         filters.combine_for_lookup(conditions, index_conditions)
     )
-    is_nearest_first = filters.IS_IN_PARTITION in set(index_conditions)
+    is_nearest_first = filters.POSITION_CONDITIONS.issuperset(index_conditions)
     if max_match_count:
         if is_nearest_first:
             lookup = lookup.order_by(filters.DISTANCE)
