@@ -146,3 +146,16 @@ async def test_restaurant_whose_country_is_corrected_moves_to_that_map(client, s
     pin_counts = [len((await get_markers(client, country=code))["pins"]) for code in ("SG", "MY")]
 
     assert pin_counts == [0, 1]
+
+
+async def test_pin_omits_the_clustered_restaurant_of_another_country_at_its_position(
+    client, session
+):
+    position = {"lat": 1.43, "lng": 103.76}
+    await create_restaurants(
+        session, position | {"country": "MY"}, position, *[position | {"lat": 1.38}] * 9
+    )
+
+    body = await get_markers(client, west=103.5, east=104.5)
+
+    assert [pin["country"] for pin in body["pins"]] == ["MY"]

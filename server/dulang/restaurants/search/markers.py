@@ -2,6 +2,7 @@
 
 from datetime import datetime
 from functools import reduce
+from itertools import chain
 
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -43,11 +44,18 @@ async def get_markers(
 ) -> MapResponse:
     search_filters = await _build_filters(connection, parameters, now)
     spacing = get_marker_spacing(Bounds.model_validate(parameters))
-    groups = await _fetch_groups(connection, search_filters, get_cell_size(spacing))
-    markers = merge_overlapping_groups(groups, spacing)
-    pin_groups = [marker for marker in markers if marker.restaurant_count == 1]
+    cell_size = get_cell_size(spacing)
+    country_groups = [await _fetch_groups(connection, item, cell_size) for item in search_filters]
+    markers = merge_overlapping_groups(chain.from_iterable(country_groups), spacing)
+
+    # Another country can have a clustered match at a pin's position.
+    pin_markers = {marker for marker in markers if marker.restaurant_count == 1}
+    pins: list[MapPin] = []
+    for search_filter, groups in zip(search_filters, country_groups, strict=True):
+        if pin_groups := [group for group in groups if group in pin_markers]:
+            pins += await _fetch_pins(connection, search_filter, pin_groups, now)
     return MapResponse(
-        pins=await _fetch_pins(connection, search_filters, pin_groups, now) if pin_groups else [],
+        pins=pins,
         clusters=[_build_cluster(marker) for marker in markers if marker.restaurant_count > 1],
     )
 
@@ -55,8 +63,9 @@ async def get_markers(
 async def get_match_bounds(
     connection: AsyncConnection, *, parameters: FilterParameters, now: datetime
 ) -> Bounds | None:
-    search_filters = await _build_filters(connection, parameters, now)
-    groups = await _fetch_groups(connection, search_filters, WORLD_CELL_SIZE)
+    groups: list[Group] = []
+    for search_filter in await _build_filters(connection, parameters, now):
+        groups += await _fetch_groups(connection, search_filter, WORLD_CELL_SIZE)
     return Bounds.model_validate(reduce(merge_groups, groups)) if groups else None
 
 
@@ -71,21 +80,16 @@ async def _build_filters(
 
 
 async def _fetch_groups(
-    connection: AsyncConnection, search_filters: list[SearchFilter], cell_size: float
+    connection: AsyncConnection, search_filter: SearchFilter, cell_size: float
 ) -> list[Group]:
-    groups: list[Group] = []
-    for search_filter in search_filters:
-        values = WORLD_BOUNDS | search_filter.values | {"cell_size": cell_size}
-        if term := await _find_tree_term(connection, search_filter):
-            remainder_terms = _format_remainder_terms(search_filter, term)
-            statement = build_tree_statement(search_filter.conditions if remainder_terms else None)
-            values |= {"tree_term": term, "country_terms": remainder_terms}
-        else:
-            statement = build_grid_statement(
-                search_filter.conditions, search_filter.index_conditions
-            )
-        groups += map(Group._make, await connection.execute(statement, values))
-    return groups
+    values = WORLD_BOUNDS | search_filter.values | {"cell_size": cell_size}
+    if term := await _find_tree_term(connection, search_filter):
+        remainder_terms = _format_remainder_terms(search_filter, term)
+        statement = build_tree_statement(search_filter.conditions if remainder_terms else None)
+        values |= {"tree_term": term, "country_terms": remainder_terms}
+    else:
+        statement = build_grid_statement(search_filter.conditions, search_filter.index_conditions)
+    return list(map(Group._make, await connection.execute(statement, values)))
 
 
 async def _find_tree_term(connection: AsyncConnection, search_filter: SearchFilter) -> str | None:
@@ -106,21 +110,17 @@ def _format_remainder_terms(search_filter: SearchFilter, tree_term: str) -> str 
 
 
 async def _fetch_pins(
-    connection: AsyncConnection,
-    search_filters: list[SearchFilter],
-    groups: list[Group],
-    now: datetime,
+    connection: AsyncConnection, search_filter: SearchFilter, groups: list[Group], now: datetime
 ) -> list[MapPin]:
     positions = {
         "pin_lats": [group.south for group in groups],
         "pin_lngs": [group.west for group in groups],
     }
+    statement = build_pin_statement(search_filter.conditions)
     pins: list[MapPin] = []
-    for search_filter in search_filters:
-        statement = build_pin_statement(search_filter.conditions)
-        for row in await connection.execute(statement, search_filter.values | positions):
-            halal_status = get_halal_status(row.halal_type, row.cert_expires_at, now)
-            pins.append(MapPin(halal_status=halal_status, **row._asdict()))
+    for row in await connection.execute(statement, search_filter.values | positions):
+        halal_status = get_halal_status(row.halal_type, row.cert_expires_at, now)
+        pins.append(MapPin(halal_status=halal_status, **row._asdict()))
     return pins
 
 
