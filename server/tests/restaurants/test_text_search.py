@@ -110,6 +110,14 @@ async def test_response_reports_the_corrected_query(client, session):
     assert response.json()["correctedQuery"] == "biryani house"
 
 
+async def test_corrected_query_omits_the_cuisine_marker(client, session):
+    await create_restaurant(session, cuisines=["Middle Eastern"])
+
+    response = await client.get("/restaurants", params={"q": "middleastern"})
+
+    assert response.json()["correctedQuery"] == "middleeastern"
+
+
 async def test_word_with_matches_is_not_corrected(client, session):
     await create_restaurants(session, {"name": "Sate"}, {"name": "Sake"}, {"name": "Sake"})
 

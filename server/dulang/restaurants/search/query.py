@@ -23,7 +23,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from dulang.core.countries import Country
 from dulang.restaurants.search.models import TermCount
 from dulang.restaurants.search.tsquery import Operand, get_prefix_operand
-from dulang.restaurants.text import get_all_query_terms, split_words
+from dulang.restaurants.text import CUISINE_MARKER, get_all_query_terms, split_words
 
 MIN_LENGTH_FOR_ONE_TYPO = 4
 MIN_LENGTH_FOR_TWO_TYPOS = 7
@@ -56,6 +56,11 @@ class TextQuery:
     def is_rare(self) -> bool:
         """Whether the matches are so few that reading all of them is the fastest plan."""
         return any(item.max_match_count <= MAX_RARE_MATCH_COUNT for item in self.frequencies)
+
+    def format_correction(self) -> str | None:
+        """Return the corrected text for display. A correction can be a whole cuisine's term."""
+        words = (word.removeprefix(CUISINE_MARKER) for word in self.words)
+        return " ".join(words) if self.is_corrected else None
 
     def get_operands(self) -> list[Operand]:
         """Return an operand for each term, with its completions spelled out where possible.

@@ -72,7 +72,7 @@ async def search_restaurants(
         next_cursor=next_cursor,
         total_count=min(total_count, MAX_COUNT),
         is_total_count_capped=is_capped,
-        corrected_query=" ".join(query.words) if query.is_corrected else None,
+        corrected_query=query.format_correction(),
     )
 
 
