@@ -56,8 +56,12 @@ async def count_due_certificates(session: AsyncSession, *, now: datetime) -> int
 
 def _build_text_condition(words: list[str], countries: list[Country]) -> ColumnElement[bool]:
     operands = [get_prefix_operand(term) for term in get_all_query_terms(words)]
-    query = "|".join(format_tsquery(operands, country=country) for country in countries)
-    return get_indexed_terms(Restaurant.search_terms).bool_op("@@")(cast(query, TSQUERY))
+    country_query = "|".join(format_tsquery(operands, country=country) for country in countries)
+    return and_(
+        # Redundant, but it rejects a row far faster when the planner scans in name order.
+        Restaurant.search_terms.bool_op("@@")(cast(format_tsquery(operands), TSQUERY)),
+        get_indexed_terms(Restaurant.search_terms).bool_op("@@")(cast(country_query, TSQUERY)),
+    )
 
 
 def _build_due_condition(now: datetime) -> ColumnElement[bool]:
