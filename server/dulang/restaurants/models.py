@@ -47,7 +47,7 @@ class Restaurant(Base):
         ),
         # The first key separates the countries, and the Halal types within each country.
         # Each branch has a signature of its terms, so a scan by distance skips those without a
-        # match. strip() changes no value; it keeps the planner from choosing the GIN index.
+        # match. strip() changes no value; only a condition that repeats it can use this key.
         Index(
             "ix_restaurants_position_terms",
             func.get_partition_key(column("country"), column("halal_type")),

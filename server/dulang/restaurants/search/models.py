@@ -49,7 +49,7 @@ class TermCount(Base):
     term: Mapped[TextKey]
     restaurant_count: Mapped[int]
     name_count: Mapped[int]
-    # Set when restaurant_count first exceeds 1,000, and never cleared.
+    # Set when restaurant_count first exceeds 1,000, and kept until the row is deleted at 0.
     has_map_cells: Mapped[bool]
 
 
