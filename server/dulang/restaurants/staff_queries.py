@@ -4,16 +4,17 @@ import math
 from datetime import datetime, timedelta
 from difflib import SequenceMatcher
 
-from sqlalchemy import ColumnElement, and_, cast, func, select
-from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy import ColumnElement, Select, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dulang.core.countries import Country
 from dulang.core.pagination import RowPage, fetch_page
 from dulang.restaurants.editing_schemas import DuplicateParameters, StaffRestaurantParameters
 from dulang.restaurants.models import HalalType, Restaurant
-from dulang.restaurants.search.tsquery import format_tsquery, get_indexed_terms, get_prefix_operand
-from dulang.restaurants.text import get_all_query_terms, normalize_text, split_words
+from dulang.restaurants.search.filters import HAS_COUNTRY_TERMS, HAS_TERMS
+from dulang.restaurants.search.query import fetch_frequencies
+from dulang.restaurants.search.tsquery import format_tsquery, get_prefix_operand
+from dulang.restaurants.text import normalize_text, split_words
 
 # 30 days, and the expiry date itself, through which a certificate is valid.
 DUE_CERTIFICATE_PERIOD = timedelta(days=31)
@@ -22,6 +23,7 @@ DUPLICATE_RADIUS_DEGREES = 0.0015
 MIN_NAME_SIMILARITY = 0.75
 MAX_CANDIDATE_COUNT = 200
 MAX_DUPLICATE_COUNT = 5
+MIN_MATCH_COUNT_FOR_SCAN = 2000
 
 
 async def list_restaurants(
@@ -33,7 +35,7 @@ async def list_restaurants(
     statement = select(Restaurant).filter_by(**filters)
     if words := split_words(parameters.q):
         countries = [parameters.country] if parameters.country else list(Country)
-        statement = statement.where(_build_text_condition(words, countries))
+        statement = await _filter_by_words(session, statement, words, countries)
     if parameters.certificates:
         statement = statement.where(_build_due_condition(now))
     return await fetch_page(
@@ -54,14 +56,18 @@ async def count_due_certificates(session: AsyncSession, *, now: datetime) -> int
     return (await session.execute(statement)).scalar_one()
 
 
-def _build_text_condition(words: list[str], countries: list[Country]) -> ColumnElement[bool]:
-    operands = [get_prefix_operand(term) for term in get_all_query_terms(words)]
-    country_query = "|".join(format_tsquery(operands, country=country) for country in countries)
-    return and_(
-        # Redundant, but it rejects a row far faster when the planner scans in name order.
-        Restaurant.search_terms.bool_op("@@")(cast(format_tsquery(operands), TSQUERY)),
-        get_indexed_terms(Restaurant.search_terms).bool_op("@@")(cast(country_query, TSQUERY)),
-    )
+async def _filter_by_words(
+    session: AsyncSession, statement: Select[Restaurant], words: list[str], countries: list[Country]
+) -> Select[Restaurant]:
+    frequencies = await fetch_frequencies(await session.connection(), words, countries)
+    operands = [get_prefix_operand(item.term) for item in frequencies]
+    statement = statement.where(HAS_TERMS).params(search_terms=format_tsquery(operands))
+    # Matches outside the names are spread over the name order, so a scan soon fills a page.
+    other_field_count = frequencies[0].max_match_count - frequencies[0].name_prefix_sum
+    if len(frequencies) == 1 and other_field_count >= MIN_MATCH_COUNT_FOR_SCAN:
+        return statement
+    country_terms = "|".join(format_tsquery(operands, country=country) for country in countries)
+    return statement.where(HAS_COUNTRY_TERMS).params(country_terms=country_terms)
 
 
 def _build_due_condition(now: datetime) -> ColumnElement[bool]:

@@ -5,10 +5,10 @@ from datetime import date
 import pytest
 
 from dulang.restaurants.models import HalalType
-from dulang.restaurants.staff_queries import count_due_certificates
+from dulang.restaurants.staff_queries import MIN_MATCH_COUNT_FOR_SCAN, count_due_certificates
 from tests.core.builders import build_photo, list_media_files
 from tests.fakes import START_TIME
-from tests.restaurants.builders import create_restaurant
+from tests.restaurants.builders import create_restaurant, create_restaurants
 
 PATH = "/staff/restaurants"
 TOKYO = {"country": "JP", "lat": 35.71, "lng": 139.79}
@@ -170,6 +170,13 @@ async def test_search_finds_archived_restaurants_by_prefix(staff_client, session
     await create_restaurant(session, name="Phở Hương Sen", is_archived=True)
     await create_restaurant(session, name="Satay Bayu")
     assert await list_names(staff_client, q="huo' & pho:*") == ["Phở Hương Sen"]
+
+
+async def test_search_for_a_frequent_address_word_lists_only_its_matches(staff_client, session):
+    rows = [{"name": "Satay", "address": "Jalan Besar"}] * MIN_MATCH_COUNT_FOR_SCAN
+    await create_restaurants(session, *rows, {"name": "Ayam"}, {"name": "Jalan Kopi"})
+
+    assert await list_names(staff_client, q="jal", limit=2) == ["Jalan Kopi", "Satay"]
 
 
 async def test_due_certificates_are_paged_earliest_first(staff_client, session):

@@ -131,7 +131,7 @@ async def parse_query(
 ) -> TextQuery:
     """Split `text` into words, and correct each word that matches nothing in `countries`."""
     words = split_words(text)
-    frequencies = await _fetch_frequencies(connection, words, countries)
+    frequencies = await fetch_frequencies(connection, words, countries)
     unmatched_terms = {item.term for item in frequencies if item.max_match_count == 0}
     corrected_words = [
         await _correct_word(connection, word, countries) if word in unmatched_terms else word
@@ -139,11 +139,11 @@ async def parse_query(
     ]
     if corrected_words == words:
         return TextQuery(words, frequencies)
-    frequencies = await _fetch_frequencies(connection, corrected_words, countries)
+    frequencies = await fetch_frequencies(connection, corrected_words, countries)
     return TextQuery(corrected_words, frequencies, is_corrected=True)
 
 
-async def _fetch_frequencies(
+async def fetch_frequencies(
     connection: AsyncConnection, words: list[str], countries: Sequence[Country]
 ) -> list[TermFrequency]:
     if not words:
