@@ -13,12 +13,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.database import create_database, drop_database, replace_database_name
 from dev.settings import DevSettings
 from dulang.accounts.models import Role
-from dulang.application import create_app
 from dulang.core.database import Base
 from dulang.core.media import MediaStorage
 from dulang.jobs import JOBS
 from dulang.payments.invoices import lock_invoice
 from tests.accounts.builders import create_headers, create_user
+from tests.builders import build_test_app
 from tests.fakes import FixedClock, RecordingMailer
 from tests.payments.fakes import RecordingPaymentProvider
 
@@ -36,12 +36,7 @@ async def shared_app():
     database_name = f"dulang_test_{os.getpid()}_{uuid.uuid4().hex[:8]}"
     database_url = replace_database_name(DevSettings().database_url, database_name)
     await create_database(database_url)
-    app = create_app(
-        settings=DevSettings(database_url=database_url),
-        clock=FixedClock(),
-        mailer=RecordingMailer(),
-        payment_provider=None,
-    )
+    app = build_test_app(database_url)
     yield app
     await app.state.context.engine.dispose()
     await drop_database(database_url)

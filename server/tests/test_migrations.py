@@ -12,10 +12,10 @@ from sqlalchemy import text
 from dev.database import ALEMBIC_CONFIG_PATH, create_database, drop_database, replace_database_name
 from dev.seed.restaurants import generate_restaurants
 from dev.settings import DevSettings
-from dulang.application import create_app
 from dulang.core.database import create_database_engine, open_transaction
 from dulang.restaurants.storage import upsert_restaurants
-from tests.fakes import START_TIME, FixedClock, RecordingMailer
+from tests.builders import build_test_app
+from tests.fakes import START_TIME
 from tests.restaurants.builders import build_restaurant_values, search_names
 
 FIRST_RELEASE_REVISION = "0006"
@@ -32,12 +32,7 @@ async def database_url():
 
 @pytest.fixture
 async def app(database_url):
-    app = create_app(
-        settings=DevSettings(database_url=database_url),
-        clock=FixedClock(),
-        mailer=RecordingMailer(),
-        payment_provider=None,
-    )
+    app = build_test_app(database_url)
     yield app
     await app.state.context.engine.dispose()
 
